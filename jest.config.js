@@ -1,0 +1,28 @@
+const logicProject = {
+  ...require('./jest.node.config'),
+  displayName: 'logic',
+  testMatch: [
+    '<rootDir>/__tests__/{common,model,scripts,services}/**/*.test.ts',
+  ],
+};
+
+const appProject = {
+  displayName: 'app',
+  preset: '@react-native/jest-preset',
+  testMatch: ['<rootDir>/__tests__/{app,native}/**/*.test.{ts,tsx}'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  transform: {'\\.svg$': '<rootDir>/__tests__/support/svgTransformer.js'},
+  transformIgnorePatterns: [
+    'node_modules/(?!(@react-native|react-native|@react-navigation|@shopify/flash-list))',
+  ],
+};
+
+module.exports = {
+  testTimeout: 60000,
+  projects: [
+    logicProject,
+    appProject,
+    require('./server/jest.config'),
+    require('./e2e/jest.config'),
+  ],
+};
