@@ -19,7 +19,11 @@ export interface Mosque {
 export interface Ring {
   id: RingId;
   mosqueId: MosqueId;
+  /** People walk outside a `building` ring and inside a `fence` ring. */
+  kind: 'building' | 'fence';
   perimeterM: number;
+  /** Dial angle of `perimeterPosM` 0, chosen so that north is about up. */
+  dialOffsetDeg: number;
 }
 
 export interface Doorway extends Coordinates {
@@ -41,4 +45,15 @@ export interface Doorway extends Coordinates {
   ringIndex: number;
   /** Rises clockwise, seen from above. */
   perimeterPosM: number;
+}
+
+export interface GateDataset {
+  version: string;
+  license: string;
+  mosques: Mosque[];
+  rings: Ring[];
+  /** Grouped by ring, in `ringIndex` order. */
+  doorways: Doorway[];
+  /** Ids from earlier versions, each mapped to the id that replaces it. */
+  doorwayAliases: Record<string, string>;
 }

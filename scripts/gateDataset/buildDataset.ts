@@ -1,0 +1,77 @@
+import {createHash} from 'node:crypto';
+import type {GateDataset} from '../../common/gates/types';
+import {buildRing, type BuiltRing} from './buildRing';
+import {buildDoorwayAliases, type ShippedIds} from './doorwayAliases';
+import {readGateNodes} from './gateNodes';
+import type {Correction, OverpassExport} from './inputs';
+import type {MosqueDefinition} from './mosqueDefinitions';
+import {readOutline} from './outline';
+
+const LICENSE = '© OpenStreetMap contributors, ODbL 1.0';
+
+export interface MosqueSource {
+  definition: MosqueDefinition;
+  overpassExport: OverpassExport;
+}
+
+function buildRings(
+  {definition, overpassExport}: MosqueSource,
+  corrections: Correction[],
+): BuiltRing[] {
+  const {mosque} = definition;
+  const nodes = readGateNodes(mosque, overpassExport, corrections);
+  return definition.rings.map(ring =>
+    buildRing(
+      definition,
+      ring,
+      readOutline(mosque, overpassExport, ring.outlineWayId),
+      nodes,
+    ),
+  );
+}
+
+/** A mapper who redraws a corrected node would otherwise undo its correction. */
+function assertCorrectionsApply(
+  sources: MosqueSource[],
+  corrections: Correction[],
+): void {
+  const elements = sources.flatMap(source => source.overpassExport.elements);
+  for (const {osmNodeId} of corrections) {
+    if (!elements.some(({type, id}) => type === 'node' && id === osmNodeId)) {
+      throw new Error(
+        `corrected node not in any export: osmNodeId=${osmNodeId}`,
+      );
+    }
+  }
+}
+
+/** The newest export's date, then a hash that changes with `content`. */
+function computeVersion(sources: MosqueSource[], content: object): string {
+  const mapDate = sources
+    .map(source => source.overpassExport.osm3s.timestamp_osm_base.slice(0, 10))
+    .sort()
+    .at(-1);
+  const hash = createHash('sha256').update(JSON.stringify(content));
+  return `${mapDate}.${hash.digest('hex').slice(0, 6)}`;
+}
+
+export function buildDataset(
+  sources: MosqueSource[],
+  corrections: Correction[],
+  shipped: ShippedIds,
+): GateDataset {
+  assertCorrectionsApply(sources, corrections);
+  const builtRings = sources.flatMap(source => buildRings(source, corrections));
+  const doorways = builtRings.flatMap(builtRing => builtRing.doorways);
+  const content = {
+    mosques: sources.map(source => source.definition.mosque),
+    rings: builtRings.map(builtRing => builtRing.ring),
+    doorways,
+    doorwayAliases: buildDoorwayAliases(shipped, doorways),
+  };
+  return {
+    version: computeVersion(sources, content),
+    license: LICENSE,
+    ...content,
+  };
+}

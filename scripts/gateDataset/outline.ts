@@ -1,0 +1,74 @@
+import {buffer} from '@turf/buffer';
+import type {Mosque} from '../../common/gates/types';
+import type {OsmWay, OverpassExport} from './inputs';
+import {toCoordinates, toPoint} from './plane';
+import {createPolygon, type Polygon} from './polygon';
+
+const CLOSING_RADIUS_M = 100;
+
+type OsmVertex = OsmWay['geometry'][number];
+
+function isSameVertex(a?: OsmVertex, b?: OsmVertex): boolean {
+  return a?.lat === b?.lat && a?.lon === b?.lon;
+}
+
+/** Joins ways end to end, from `outlineWayId` until the chain closes. */
+export function readOutline(
+  mosque: Mosque,
+  overpassExport: OverpassExport,
+  outlineWayId: number,
+): Polygon {
+  const ways = overpassExport.elements.filter(
+    element => element.type === 'way',
+  );
+  const firstWay = ways.find(way => way.id === outlineWayId);
+  if (!firstWay) {
+    throw new Error(`outline way not in the export: wayId=${outlineWayId}`);
+  }
+
+  const vertices = [...firstWay.geometry];
+  let unusedWays = ways.filter(way => way !== firstWay);
+  while (!isSameVertex(vertices[0], vertices.at(-1))) {
+    const end = vertices[vertices.length - 1];
+    const nextWay = unusedWays.find(
+      ({geometry}) =>
+        isSameVertex(geometry[0], end) || isSameVertex(geometry.at(-1), end),
+    );
+    if (!nextWay) {
+      throw new Error(
+        `outline is not closed: wayId=${outlineWayId}, end=${end.lat},${end.lon}`,
+      );
+    }
+    const {geometry} = nextWay;
+    const isForward = isSameVertex(geometry[0], end);
+    vertices.push(...(isForward ? geometry : geometry.toReversed()));
+    unusedWays = unusedWays.filter(way => way !== nextWay);
+  }
+  return createPolygon(
+    vertices.map(({lat, lon}) => toPoint(mosque, {lat, lng: lon})),
+  );
+}
+
+/** Morphological closing: fills the recesses that a pedestrian walks past. */
+export function closeOutline(mosque: Mosque, outline: Polygon): Polygon {
+  const positions = [...outline, outline[0]]
+    .map(edge => toCoordinates(mosque, edge.start))
+    .map(({lat, lng}) => [lng, lat]);
+  const options = {units: 'meters', steps: 32} as const;
+  const dilated = buffer(
+    {type: 'Polygon', coordinates: [positions]},
+    CLOSING_RADIUS_M,
+    options,
+  );
+  const closed = dilated && buffer(dilated, -CLOSING_RADIUS_M, options);
+  if (closed?.geometry.type !== 'Polygon') {
+    throw new Error(
+      `closed outline is not a Polygon: mosqueId=${mosque.id}, type=${closed?.geometry.type}`,
+    );
+  }
+  return createPolygon(
+    closed.geometry.coordinates[0].map(([lng, lat]) =>
+      toPoint(mosque, {lat, lng}),
+    ),
+  );
+}

@@ -1,0 +1,72 @@
+import {computeLengthM, projectOntoSegment, type Point} from './plane';
+
+export interface Edge {
+  start: Point;
+  end: Point;
+}
+
+/** Edges in clockwise order. */
+export type Polygon = Edge[];
+
+export interface PolygonProjection {
+  point: Point;
+  /** Distance from the projected point to the input point. */
+  offsetM: number;
+  /** Clockwise distance from the polygon's first vertex. */
+  perimeterPosM: number;
+}
+
+/** Shoelace formula; positive for counter-clockwise edges. */
+function computeSignedArea(edges: Edge[]): number {
+  return edges.reduce(
+    (sum, {start, end}) => sum + (start.x * end.y - end.x * start.y) / 2,
+    0,
+  );
+}
+
+/** `vertices` may wind either way, and its last item repeats its first. */
+export function createPolygon(vertices: Point[]): Polygon {
+  const edges = vertices
+    .slice(1)
+    .map((end, index) => ({start: vertices[index], end}))
+    .filter(({start, end}) => computeLengthM(start, end) > 0);
+  return computeSignedArea(edges) > 0
+    ? createPolygon(vertices.toReversed())
+    : edges;
+}
+
+export function computePerimeterM(polygon: Polygon): number {
+  return polygon.reduce(
+    (sum, {start, end}) => sum + computeLengthM(start, end),
+    0,
+  );
+}
+
+export function computeCentroid(polygon: Polygon): Point {
+  const area = computeSignedArea(polygon);
+  const centroid = {x: 0, y: 0};
+  for (const edge of polygon) {
+    const weight = computeSignedArea([edge]) / area / 3;
+    centroid.x += (edge.start.x + edge.end.x) * weight;
+    centroid.y += (edge.start.y + edge.end.y) * weight;
+  }
+  return centroid;
+}
+
+export function projectOntoPolygon(
+  point: Point,
+  polygon: Polygon,
+): PolygonProjection {
+  let nearest = {point, offsetM: Infinity, perimeterPosM: 0};
+  let edgeStartPosM = 0;
+  for (const {start, end} of polygon) {
+    const projected = projectOntoSegment(point, start, end);
+    const offsetM = computeLengthM(point, projected);
+    if (offsetM < nearest.offsetM) {
+      const perimeterPosM = edgeStartPosM + computeLengthM(start, projected);
+      nearest = {point: projected, offsetM, perimeterPosM};
+    }
+    edgeStartPosM += computeLengthM(start, end);
+  }
+  return nearest;
+}

@@ -1,0 +1,71 @@
+import {
+  computeBearingDeg,
+  computeDistanceM,
+  MOSQUES,
+  type Coordinates,
+  type Doorway,
+  type Mosque,
+  type MosqueId,
+} from '@gate-finder/common/gates';
+
+export {computeDistanceM};
+
+const MOSQUE_RADIUS_M = 600;
+
+const COMPASS_DIRECTIONS = [
+  'north',
+  'northEast',
+  'east',
+  'southEast',
+  'south',
+  'southWest',
+  'west',
+  'northWest',
+] as const;
+
+export type CompassDirection = (typeof COMPASS_DIRECTIONS)[number];
+
+export interface StraightLine {
+  distanceM: number;
+  /** Clockwise from north. */
+  bearingDeg: number;
+  compassDirection: CompassDirection;
+}
+
+export function computeStraightLine(
+  from: Coordinates,
+  to: Coordinates,
+): StraightLine {
+  const bearingDeg = computeBearingDeg(from, to);
+  const sectorIndex = Math.round(bearingDeg / 45) % COMPASS_DIRECTIONS.length;
+  return {
+    distanceM: computeDistanceM(from, to),
+    bearingDeg,
+    compassDirection: COMPASS_DIRECTIONS[sectorIndex],
+  };
+}
+
+/** `doorways` must not be empty. */
+export function findNearestDoorway(
+  doorways: readonly Doorway[],
+  coordinates: Coordinates,
+): Doorway {
+  const distancesM = doorways.map(doorway =>
+    computeDistanceM(coordinates, doorway),
+  );
+  return doorways[distancesM.indexOf(Math.min(...distancesM))];
+}
+
+export function getMosqueCentre(mosque: Mosque): Coordinates {
+  return {lat: mosque.centreLat, lng: mosque.centreLng};
+}
+
+/** The mosque whose centre is within 600 m of `coordinates`, if any. */
+export function findMosqueAt(coordinates: Coordinates): MosqueId | null {
+  const mosque = MOSQUES.find(
+    candidate =>
+      computeDistanceM(coordinates, getMosqueCentre(candidate)) <=
+      MOSQUE_RADIUS_M,
+  );
+  return mosque?.id ?? null;
+}
