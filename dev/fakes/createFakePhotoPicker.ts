@@ -1,0 +1,33 @@
+import type {PhotoPicker, PhotoSource} from '../../src/types/photos';
+import {createFakePhotoFiles} from './createFakePhotoFiles';
+
+export type PhotoPickerOutcome = 'picked' | 'cancelled' | 'failed';
+
+export interface FakePhotoPicker extends PhotoPicker {
+  /** The default is `picked`. */
+  setOutcome(outcome: PhotoPickerOutcome): void;
+  getRequestedSources(): PhotoSource[];
+}
+
+export function createFakePhotoPicker(
+  photoFiles = createFakePhotoFiles(),
+): FakePhotoPicker {
+  const requestedSources: PhotoSource[] = [];
+  let outcome: PhotoPickerOutcome = 'picked';
+
+  return {
+    async pickPhoto(source) {
+      requestedSources.push(source);
+      if (outcome === 'failed') {
+        throw new Error(`pickPhoto failed: source=${source}`);
+      }
+      return outcome === 'picked'
+        ? photoFiles.createTemporaryFile('picked')
+        : null;
+    },
+    setOutcome(value) {
+      outcome = value;
+    },
+    getRequestedSources: () => [...requestedSources],
+  };
+}
