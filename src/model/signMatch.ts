@@ -55,8 +55,8 @@ export function matchSignText(
   lines: readonly SignLine[],
   position: Coordinates | null,
 ): SignMatch[] {
-  const mosque = position === null ? null : findMosqueAt(position);
-  return listMatches(interpretSign(lines, mosque?.id ?? null));
+  const mosqueId = position === null ? null : findMosqueAt(position);
+  return listMatches(interpretSign(lines, mosqueId));
 }
 
 function interpretInBothMosques(reading: SignReading): SignInterpretation {
