@@ -19,6 +19,11 @@ export function wrapValue(value: number, period: number): number {
   return ((value % period) + period) % period;
 }
 
+export function roundTo(value: number, decimalCount: number): number {
+  const scale = 10 ** decimalCount;
+  return Math.round(value * scale) / scale;
+}
+
 /** Great-circle (haversine) distance. */
 export function computeDistanceM(a: Coordinates, b: Coordinates): number {
   const sinLat = Math.sin(toRadians(b.lat - a.lat) / 2);

@@ -57,3 +57,21 @@ export interface GateDataset {
   /** Ids from earlier versions, each mapped to the id that replaces it. */
   doorwayAliases: Record<string, string>;
 }
+
+export interface RoutingData {
+  datasetVersion: string;
+  /** By ring id: simplified vertices, in metres from the mosque's centre. */
+  outlines: Record<string, {x: number; y: number}[]>;
+  /** Straight walks across open ground, as [from, to] indexes of `doorways`. */
+  links: number[][];
+  /**
+   * By target doorway id, then the start's ring id and `ringIndex`: the index in
+   * `links` of the route's first link. Null or absent if the route has none.
+   */
+  firstLinkIndexes: Record<string, Partial<Record<RingId, (number | null)[]>>>;
+}
+
+export interface Link {
+  from: Doorway;
+  to: Doorway;
+}

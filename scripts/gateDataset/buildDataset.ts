@@ -1,5 +1,5 @@
 import {createHash} from 'node:crypto';
-import type {GateDataset} from '../../common/gates/types';
+import type {GateDataset, RoutingData} from '../../common/gates/types';
 import {buildRing, type BuiltRing} from './buildRing';
 import {buildDoorwayAliases, type ShippedIds} from './doorwayAliases';
 import {readGateNodes} from './gateNodes';
@@ -59,19 +59,24 @@ export function buildDataset(
   sources: MosqueSource[],
   corrections: Correction[],
   shipped: ShippedIds,
-): GateDataset {
+): {dataset: GateDataset; routing: RoutingData} {
   assertCorrectionsApply(sources, corrections);
-  const builtRings = sources.flatMap(source => buildRings(source, corrections));
+  const builtMosques = sources.map(source => ({
+    mosque: source.definition.mosque,
+    builtRings: buildRings(source, corrections),
+  }));
+  const builtRings = builtMosques.flatMap(built => built.builtRings);
   const doorways = builtRings.flatMap(builtRing => builtRing.doorways);
   const content = {
-    mosques: sources.map(source => source.definition.mosque),
+    mosques: builtMosques.map(built => built.mosque),
     rings: builtRings.map(builtRing => builtRing.ring),
     doorways,
     doorwayAliases: buildDoorwayAliases(shipped, doorways),
   };
+  const routing = buildRouting(builtMosques);
+  const version = computeVersion(sources, [content, routing]);
   return {
-    version: computeVersion(sources, content),
-    license: LICENSE,
-    ...content,
+    dataset: {version, license: LICENSE, ...content},
+    routing: {datasetVersion: version, ...routing},
   };
 }

@@ -1,4 +1,4 @@
-import {computeBearingDeg} from '../../common/gates/coordinates';
+import {computeBearingDeg, roundTo} from '../../common/gates/coordinates';
 import type {Doorway, Ring} from '../../common/gates/types';
 import {
   assertUniqueGateNumbers,
@@ -9,13 +9,13 @@ import {formatArabicNumberName, formatEnglishNumberName} from './gateNames';
 import type {GateNode} from './gateNodes';
 import type {MosqueDefinition, RingDefinition} from './mosqueDefinitions';
 import {closeOutline} from './outline';
-import {toCoordinates} from './plane';
+import {toCoordinates} from '../../common/gates/plane';
 import {
   computeCentroid,
   computePerimeterM,
   projectOntoPolygon,
   type Polygon,
-} from './polygon';
+} from '../../common/gates/polygon';
 import {positionGroups} from './ringLayout';
 
 /** Mosque gates lie up to 11 m off their outline, hotel doors over 100 m. */
@@ -25,10 +25,6 @@ export interface BuiltRing {
   ring: Ring;
   doorways: Doorway[];
   outline: Polygon;
-}
-
-function roundTo(value: number, decimalCount: number): number {
-  return Number(value.toFixed(decimalCount));
 }
 
 function getNames({

@@ -1,5 +1,5 @@
 import type {GateNode} from './gateNodes';
-import {computeLengthM, type Point} from './plane';
+import {computeLengthM, type Point} from '../../common/gates/plane';
 
 const MAX_NODE_GAP_M = 4;
 

@@ -2,7 +2,7 @@ import type {Mosque} from '../../common/gates/types';
 import {toWesternDigits} from '../../common/text';
 import {cleanArabicName, cleanEnglishName} from './gateNames';
 import type {Correction, OsmNode, OverpassExport} from './inputs';
-import {toPoint, type Point} from './plane';
+import {toPoint, type Point} from '../../common/gates/plane';
 
 export interface GateNode {
   osmNodeId: number;

@@ -4,10 +4,12 @@ import {parseArgs} from 'node:util';
 import {MOSQUE_IDS, type GateDataset} from '../../common/gates/types';
 import {buildDataset} from './buildDataset';
 import corrections from './corrections.json';
+import {formatJson} from './formatJson';
 import {correctionsSchema, overpassExportSchema} from './inputs';
 import {MOSQUE_DEFINITIONS} from './mosqueDefinitions';
 
 const DATASET_PATH = path.join(__dirname, '../../common/gates/dataset.json');
+const ROUTING_PATH = path.join(__dirname, '../../common/gates/routing.json');
 
 function readJson(filePath: string): unknown {
   return JSON.parse(readFileSync(filePath, 'utf8'));
@@ -26,9 +28,18 @@ const sources = MOSQUE_IDS.map(mosqueId => {
     overpassExport: overpassExportSchema.parse(readJson(exportPath)),
   };
 });
-const dataset = buildDataset(
+const {dataset, routing} = buildDataset(
   sources,
   correctionsSchema.parse(corrections),
   readJson(DATASET_PATH) as GateDataset,
 );
-writeFileSync(DATASET_PATH, `${JSON.stringify(dataset, null, 2)}\n`);
+writeFileSync(DATASET_PATH, formatJson(dataset));
+writeFileSync(ROUTING_PATH, formatJson(routing));
+console.log({
+  version: dataset.version,
+  doorwayCount: dataset.doorways.length,
+  gateNumberCount: dataset.doorways.flatMap(({gateNumbers}) => gateNumbers)
+    .length,
+  linkCount: routing.links.length,
+  doorwayAliases: dataset.doorwayAliases,
+});

@@ -1,8 +1,12 @@
 import {buffer} from '@turf/buffer';
 import type {Mosque} from '../../common/gates/types';
 import type {OsmWay, OverpassExport} from './inputs';
-import {toCoordinates, toPoint} from './plane';
-import {createPolygon, type Polygon} from './polygon';
+import {toCoordinates, toPoint} from '../../common/gates/plane';
+import {
+  createPolygon,
+  getVertices,
+  type Polygon,
+} from '../../common/gates/polygon';
 
 const CLOSING_RADIUS_M = 100;
 
@@ -49,26 +53,32 @@ export function readOutline(
   );
 }
 
-/** Morphological closing: fills the recesses that a pedestrian walks past. */
-export function closeOutline(mosque: Mosque, outline: Polygon): Polygon {
-  const positions = [...outline, outline[0]]
-    .map(edge => toCoordinates(mosque, edge.start))
+/** Moves `outline` outward by `radiusM`, or inward if it is negative. */
+export function bufferOutline(
+  mosque: Mosque,
+  outline: Polygon,
+  radiusM: number,
+): Polygon {
+  const positions = getVertices(outline)
+    .map(vertex => toCoordinates(mosque, vertex))
     .map(({lat, lng}) => [lng, lat]);
-  const options = {units: 'meters', steps: 32} as const;
-  const dilated = buffer(
+  const geometry = buffer(
     {type: 'Polygon', coordinates: [positions]},
-    CLOSING_RADIUS_M,
-    options,
-  );
-  const closed = dilated && buffer(dilated, -CLOSING_RADIUS_M, options);
-  if (closed?.geometry.type !== 'Polygon') {
+    radiusM,
+    {units: 'meters', steps: 32},
+  )?.geometry;
+  if (geometry?.type !== 'Polygon') {
     throw new Error(
-      `closed outline is not a Polygon: mosqueId=${mosque.id}, type=${closed?.geometry.type}`,
+      `buffered outline is not a Polygon: mosqueId=${mosque.id}, radiusM=${radiusM}, type=${geometry?.type}`,
     );
   }
   return createPolygon(
-    closed.geometry.coordinates[0].map(([lng, lat]) =>
-      toPoint(mosque, {lat, lng}),
-    ),
+    geometry.coordinates[0].map(([lng, lat]) => toPoint(mosque, {lat, lng})),
   );
+}
+
+/** Morphological closing: fills the recesses that a pedestrian walks past. */
+export function closeOutline(mosque: Mosque, outline: Polygon): Polygon {
+  const dilated = bufferOutline(mosque, outline, CLOSING_RADIUS_M);
+  return bufferOutline(mosque, dilated, -CLOSING_RADIUS_M);
 }

@@ -1,6 +1,10 @@
 import {wrapValue} from '../../common/gates/coordinates';
 import type {DoorwayGroup} from './doorwayGroups';
-import {computePerimeterM, projectOntoPolygon, type Polygon} from './polygon';
+import {
+  computePerimeterM,
+  projectOntoPolygon,
+  type Polygon,
+} from '../../common/gates/polygon';
 
 /** Keeps `perimeterPosM` strictly increasing where projections coincide. */
 const MIN_DOORWAY_SPACING_M = 1;

@@ -1,5 +1,5 @@
-import {METRES_PER_DEGREE, toRadians} from '../../common/gates/coordinates';
-import type {Coordinates, Mosque} from '../../common/gates/types';
+import {METRES_PER_DEGREE, toRadians} from './coordinates';
+import type {Coordinates, Mosque} from './types';
 
 /** Metres east (`x`) and north (`y`) of a mosque's centre. */
 export interface Point {

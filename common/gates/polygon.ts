@@ -31,8 +31,13 @@ export function createPolygon(vertices: Point[]): Polygon {
     .map((end, index) => ({start: vertices[index], end}))
     .filter(({start, end}) => computeLengthM(start, end) > 0);
   return computeSignedArea(edges) > 0
-    ? createPolygon(vertices.toReversed())
+    ? createPolygon([...vertices].reverse())
     : edges;
+}
+
+/** The last vertex repeats the first. */
+export function getVertices(polygon: Polygon): Point[] {
+  return [polygon[0].start, ...polygon.map(edge => edge.end)];
 }
 
 export function computePerimeterM(polygon: Polygon): number {
@@ -69,4 +74,26 @@ export function projectOntoPolygon(
     edgeStartPosM += computeLengthM(start, end);
   }
   return nearest;
+}
+
+/** Even-odd rule, with a ray cast east from `point`. */
+export function isInsidePolygon({x, y}: Point, polygon: Polygon): boolean {
+  const crossedEdges = polygon.filter(
+    ({start, end}) =>
+      start.y > y !== end.y > y &&
+      x < interpolatePoint(start, end, (y - start.y) / (end.y - start.y)).x,
+  );
+  return crossedEdges.length % 2 === 1;
+}
+
+function isLeftOfEdge({x, y}: Point, {start, end}: Edge): boolean {
+  return (end.x - start.x) * (y - start.y) > (end.y - start.y) * (x - start.x);
+}
+
+export function isCrossingPolygon(segment: Edge, polygon: Polygon): boolean {
+  return polygon.some(
+    edge =>
+      isLeftOfEdge(edge.start, segment) !== isLeftOfEdge(edge.end, segment) &&
+      isLeftOfEdge(segment.start, edge) !== isLeftOfEdge(segment.end, edge),
+  );
 }
