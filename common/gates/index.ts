@@ -1,3 +1,6 @@
 export * from './coordinates';
 export * from './lookup';
+export * from './plane';
+export * from './polygon';
+export * from './routingLookup';
 export * from './types';

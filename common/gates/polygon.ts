@@ -1,4 +1,9 @@
-import {computeLengthM, projectOntoSegment, type Point} from './plane';
+import {
+  computeLengthM,
+  interpolatePoint,
+  projectOntoSegment,
+  type Point,
+} from './plane';
 
 export interface Edge {
   start: Point;

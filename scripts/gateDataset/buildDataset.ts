@@ -1,6 +1,7 @@
 import {createHash} from 'node:crypto';
 import type {GateDataset, RoutingData} from '../../common/gates/types';
 import {buildRing, type BuiltRing} from './buildRing';
+import {buildRouting} from './buildRouting';
 import {buildDoorwayAliases, type ShippedIds} from './doorwayAliases';
 import {readGateNodes} from './gateNodes';
 import type {Correction, OverpassExport} from './inputs';

@@ -3,7 +3,11 @@ import {
   wrapValue,
   type Doorway,
 } from '@gate-finder/common/gates';
-import {findKaabaExit, KAABA_COORDINATES} from '../routing/kaaba';
+import {
+  isKaabaExitRequired,
+  KAABA_COORDINATES,
+  selectKaabaExit,
+} from '../routing/kaaba';
 
 /** In the order of tawaf, which runs counter-clockwise. */
 export const KAABA_CORNERS = [
@@ -60,7 +64,9 @@ export function computeKaabaCompass(doorway: Doorway): KaabaCompass | null {
   if (doorway.mosqueId !== 'makkah') {
     return null;
   }
-  const exitDoorway = findKaabaExit(doorway);
+  const exitDoorway = isKaabaExitRequired(doorway)
+    ? selectKaabaExit(doorway)
+    : null;
   const bearingDeg = computeBearingDeg(
     KAABA_COORDINATES,
     exitDoorway ?? doorway,

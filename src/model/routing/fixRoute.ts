@@ -10,7 +10,7 @@ import {
   findNearestDoorway,
 } from '../geometry';
 import type {Position} from '../position';
-import {findKaabaExit, isNearKaaba} from './kaaba';
+import {isNearKaaba, selectKaabaExit} from './kaaba';
 import {computeLegs, createOpenGroundLeg, type Leg, type RingLeg} from './legs';
 import {
   computeOutlineDistanceM,
@@ -46,19 +46,20 @@ function selectRing(fix: Fix, target: Doorway): Ring {
 }
 
 function findCurrentDoorway(fix: Fix, target: Doorway): Doorway {
-  const ring = selectRing(fix, target);
+  if (target.ringId === 'makkah-expansion' && isNearKaaba(fix)) {
+    return selectKaabaExit(target);
+  }
   const nearestOnTargetRing = findNearestDoorway(
     getRingDoorways(target.ringId),
     fix,
   );
-  if (
-    ring.id === target.ringId ||
-    (nearestOnTargetRing.id === target.id && hasLineOfSight(fix, target))
-  ) {
-    return nearestOnTargetRing;
+  if (nearestOnTargetRing.id === target.id && hasLineOfSight(fix, target)) {
+    return target;
   }
-  const kaabaExit = isNearKaaba(fix) ? findKaabaExit(target) : null;
-  return kaabaExit ?? findNearestDoorway(getRingDoorways(ring.id), fix);
+  const ring = selectRing(fix, target);
+  return ring.id === target.ringId
+    ? nearestOnTargetRing
+    : findNearestDoorway(getRingDoorways(ring.id), fix);
 }
 
 /** Doorways are up to 260 m apart, and one already passed is no place to return to. */

@@ -20,21 +20,19 @@ export function isNearKaaba(coordinates: Coordinates): boolean {
   );
 }
 
-function isExitRequired({ringId, gateNumbers: [gateNumber]}: Doorway): boolean {
+/** True for a Makkah doorway that no straight line from the Kaaba reaches. */
+export function isKaabaExitRequired({
+  ringId,
+  gateNumbers: [gateNumber],
+}: Doorway): boolean {
   const {min, max} = MARWAH_WING_GATE_NUMBERS;
   return (
     ringId === 'makkah-expansion' || (gateNumber >= min && gateNumber <= max)
   );
 }
 
-/**
- * For a Makkah `target` that no straight line from the Kaaba reaches: gate 45 or
- * 62, whichever gives the shorter walk. Null for any other.
- */
-export function findKaabaExit(target: Doorway): Doorway | null {
-  if (!isExitRequired(target)) {
-    return null;
-  }
+/** Gate 45 or 62, whichever gives the shorter walk from the Kaaba to `target`. */
+export function selectKaabaExit(target: Doorway): Doorway {
   const computeWalkM = (exit: Doorway): number =>
     computeDistanceM(KAABA_COORDINATES, exit) +
     sumDistanceM(computeLegs(exit, target));

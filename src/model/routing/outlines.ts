@@ -4,7 +4,6 @@ import {
   getRingOutline,
   interpolatePoint,
   isCrossingPolygon,
-  isInsidePolygon,
   projectOntoPolygon,
   RINGS,
   toPoint,
@@ -28,11 +27,6 @@ export function computeOutlineDistanceM(
 ): number {
   const point = toPoint(getMosque(ring.mosqueId), coordinates);
   return projectOntoPolygon(point, getRingOutline(ring.id)).offsetM;
-}
-
-export function isInsideRing(coordinates: Coordinates, ring: Ring): boolean {
-  const point = toPoint(getMosque(ring.mosqueId), coordinates);
-  return isInsidePolygon(point, getRingOutline(ring.id));
 }
 
 /** True if no wall or fence crosses the straight line, except at its very ends. */
