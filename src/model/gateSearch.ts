@@ -5,8 +5,8 @@ import {
   type MosqueId,
 } from '@gate-finder/common/gates';
 import {
+  findEntriesByKey,
   getNameIndex,
-  hasSimilarKey,
   type NameEntry,
 } from './gateText/nameIndex';
 import {splitWords, toSpellingKey} from './gateText/normalizeText';
@@ -75,11 +75,9 @@ function findDoorways(words: string[], mosqueId: MosqueId): Doorway[] {
 
 function findByNumberPrefix(numeral: string, mosqueId: MosqueId): Doorway[] {
   const prefix = numeral.replace(/^0+/, '');
-  return getMosqueDoorways(mosqueId)
-    .filter(doorway =>
-      doorway.gateNumbers.some(number => String(number).startsWith(prefix)),
-    )
-    .sort(compareGateNumbers);
+  return getMosqueDoorways(mosqueId).filter(doorway =>
+    doorway.gateNumbers.some(number => String(number).startsWith(prefix)),
+  );
 }
 
 /** Ranks whole words above half-typed ones, then shorter names first. */
@@ -91,11 +89,13 @@ function findByName(queryKeys: string[], mosqueId: MosqueId): Doorway[] {
     queryKeys.every(key => hasKeyPrefix(entry, key)),
   );
   if (matches.length === 0) {
-    matches = entries.filter(entry =>
-      queryKeys.every(
-        key => hasKeyPrefix(entry, key) || hasSimilarKey(entry, key),
-      ),
-    );
+    matches = entries;
+    for (const key of queryKeys) {
+      const similarEntries = findEntriesByKey(key);
+      matches = matches.filter(
+        entry => hasKeyPrefix(entry, key) || similarEntries.includes(entry),
+      );
+    }
   }
   const countWholeWords = (entry: NameEntry): number =>
     queryKeys.filter(key => entry.keys.includes(key)).length;
@@ -104,17 +104,13 @@ function findByName(queryKeys: string[], mosqueId: MosqueId): Doorway[] {
       (left, right) =>
         countWholeWords(right) - countWholeWords(left) ||
         left.wordCount - right.wordCount ||
-        compareGateNumbers(left.doorway, right.doorway),
+        left.doorway.gateNumbers[0] - right.doorway.gateNumbers[0],
     )
     .map(entry => entry.doorway);
 }
 
 function hasKeyPrefix(entry: NameEntry, prefix: string): boolean {
   return entry.keys.some(key => key.startsWith(prefix));
-}
-
-function compareGateNumbers(left: Doorway, right: Doorway): number {
-  return left.gateNumbers[0] - right.gateNumbers[0];
 }
 
 function isIgnoredWordPrefix(prefix: string | undefined): boolean {

@@ -6,7 +6,7 @@ import {
   type Doorway,
   type MosqueId,
 } from '@gate-finder/common/gates';
-import {getNameIndex, hasSimilarKey} from './gateText/nameIndex';
+import {findEntriesByKey} from './gateText/nameIndex';
 import {
   readSign,
   type SignLine,
@@ -121,20 +121,15 @@ function isSignOfDoorway(reading: SignReading, doorway: Doorway): boolean {
 }
 
 function isUnmappedGateSign(reading: SignReading, mosqueId: MosqueId): boolean {
-  if (new Set(reading.gateNumbers).size > 1 || reading.nameKeys.length > 0) {
+  const {gateNumbers, nameKeys, hasGateWord, hasUnknownWord} = reading;
+  if (new Set(gateNumbers).size > 1 || nameKeys.length > 0 || hasUnknownWord) {
     return false;
-  }
-  if (reading.hasGateWord) {
-    return true;
   }
   // A bare number above the mosque's numbering, such as 911, is not a gate.
   const mappedNumbers = getMosqueDoorways(mosqueId).flatMap(
     doorway => doorway.gateNumbers,
   );
-  return (
-    !reading.hasUnknownWord &&
-    reading.gateNumbers[0] < Math.max(...mappedNumbers)
-  );
+  return hasGateWord || gateNumbers[0] < Math.max(...mappedNumbers);
 }
 
 /** Returns the doorways whose name holds every name word on the sign. */
@@ -145,9 +140,10 @@ function findNamedDoorways(
   if (nameKeys.length === 0) {
     return [];
   }
-  return getNameIndex()
+  const [firstEntries, ...otherEntryLists] = nameKeys.map(findEntriesByKey);
+  return firstEntries
     .filter(entry => entry.doorway.mosqueId === mosqueId)
-    .filter(entry => nameKeys.every(key => hasSimilarKey(entry, key)))
+    .filter(entry => otherEntryLists.every(list => list.includes(entry)))
     .map(entry => entry.doorway);
 }
 

@@ -22,6 +22,20 @@ export function getNameIndex(): NameEntry[] {
 }
 
 /**
+ * Returns the entries that hold `key` or, when none does, a similar key. So
+ * "faho" finds Fahd, but "badr" never finds Bakr.
+ */
+export function findEntriesByKey(key: string): NameEntry[] {
+  const exactEntries = getNameIndex().filter(entry => entry.keys.includes(key));
+  if (exactEntries.length > 0) {
+    return exactEntries;
+  }
+  return getNameIndex().filter(entry =>
+    entry.keys.some(nameKey => isSimilarKey(nameKey, key)),
+  );
+}
+
+/**
  * True when the keys are equal, or differ by one inserted, deleted or replaced
  * letter other than the first.
  */
@@ -44,10 +58,6 @@ function isSimilarKey(left: string, right: string): boolean {
     left.slice(index + 1) === right.slice(index) ||
     left.slice(index) === right.slice(index + 1)
   );
-}
-
-export function hasSimilarKey(entry: NameEntry, key: string): boolean {
-  return entry.keys.some(nameKey => isSimilarKey(nameKey, key));
 }
 
 function buildNameIndex(): NameEntry[] {

@@ -20,8 +20,9 @@ const CHARACTER_REPLACEMENTS: Replacement[] = [
 const WORD_BOUNDARY_REPLACEMENTS: Replacement[] = [
   // "babussalam", "babulfath"
   [/\bbab(?:[eu](?=[fnrs]))?/g, 'bab '],
-  // "kingfahd", "abubakar"
+  // "kingfahd", "abubakar", "fahdgate"
   [/\b(king|abu|ebu|bani)(?=[a-z]{2})/g, '$1 '],
+  [/\Bgate\b/g, ' gate'],
   [/(^|\s)(باب|ابو(?=[بذ]))/g, '$1$2 '],
   // "Abdul Aziz", "Abdel-Aziz" and "Abd al-Aziz" are one word.
   [/\babd[\s-]*[aeou][li](?:[\s-]+(?=[alm]))?/g, 'abdul'],

@@ -19,11 +19,12 @@ export interface SignReading {
 
 interface TokenizedLine extends SignLine {
   tokens: SignToken[];
+  kinds: Set<TokenKind>;
 }
 
 const MAX_LINE_COUNT = 100;
 const MAX_TEXT_LENGTH = 2000;
-/** Text at most this fraction of another text's height is secondary to it. */
+/** Text under this fraction of another text's height is secondary to it. */
 const SECONDARY_HEIGHT_RATIO = 0.6;
 /** Text under this fraction of a number's height is not its caption. */
 const MIN_CAPTION_HEIGHT_RATIO = 0.15;
@@ -48,19 +49,11 @@ export function readSign(lines: readonly SignLine[]): SignReading | null {
   if (!hasGateWord && nameKeys.length === 0 && !isBareNumber(signLines)) {
     return null;
   }
-  const minCaptionHeightPx =
-    getMaxHeightPx(signLines) * MIN_CAPTION_HEIGHT_RATIO;
-  const captionLines = signLines.filter(
-    line => line.heightPx >= minCaptionHeightPx,
-  );
   return {
     gateNumbers: readGateNumbers(signLines),
     nameKeys,
     hasGateWord,
-    hasUnknownWord: hasToken(
-      hasGateWord ? signLines : captionLines,
-      'unknownWord',
-    ),
+    hasUnknownWord: hasToken(signLines, 'unknownWord'),
   };
 }
 
@@ -73,53 +66,90 @@ function isOversized(lines: readonly SignLine[]): boolean {
 
 function tokenizeLine(line: SignLine): TokenizedLine {
   const text = toWesternDigits(line.text);
-  return {text, heightPx: line.heightPx, tokens: tokenizeSignLine(text)};
+  const tokens = tokenizeSignLine(text);
+  const kinds = new Set(tokens.map(token => token.kind));
+  return {text, heightPx: line.heightPx, tokens, kinds};
 }
 
+/** Removes small text that belongs to another sign in the same photo. */
 function removeBackgroundLines(lines: TokenizedLine[]): TokenizedLine[] {
-  const gateLines = lines.filter(line => hasToken([line], 'gateWord'));
+  const gateLines = lines.filter(line => line.kinds.has('gateWord'));
   const hasGateWord = gateLines.length > 0;
-  const maxHeightPx = getMaxHeightPx(hasGateWord ? gateLines : lines);
+  const signHeightPx = getMaxHeightPx(hasGateWord ? gateLines : lines);
   return lines.filter(
     line =>
-      line.heightPx >= maxHeightPx * SECONDARY_HEIGHT_RATIO ||
-      hasToken([line], 'nameWord') ||
+      line.heightPx >= signHeightPx * SECONDARY_HEIGHT_RATIO ||
+      line.kinds.has('nameWord') ||
       line.tokens.every(token => token.kind === 'number') ||
-      (!hasGateWord && !/\d/.test(line.text)),
+      (!hasGateWord && isCaption(line, signHeightPx)),
   );
 }
 
-function isBareNumber(lines: TokenizedLine[]): boolean {
-  const numberLines = lines.filter(line => listNumbers(line).length > 0);
+/**
+ * True when `line` may say what a large number counts, as "Shoe rack" does.
+ * "WC 3" and "12:30" do not, because they have a number of their own.
+ */
+function isCaption(line: TokenizedLine, numberHeightPx: number): boolean {
+  const hasDigit = /\d/.test(line.text);
+  if (line.kinds.has('nonGateWord')) {
+    return !hasDigit;
+  }
   return (
-    getMaxHeightPx(numberLines) >=
-      getMaxHeightPx(lines) * SECONDARY_HEIGHT_RATIO &&
+    line.heightPx >= numberHeightPx * MIN_CAPTION_HEIGHT_RATIO &&
+    (!hasDigit || line.kinds.has('unknownWord'))
+  );
+}
+
+/** True when a number is the main text and nothing gives it another meaning. */
+function isBareNumber(lines: TokenizedLine[]): boolean {
+  const minHeightPx = getMaxHeightPx(lines) * SECONDARY_HEIGHT_RATIO;
+  return (
+    getMaxHeightPx(lines.filter(hasReliableNumber)) >= minHeightPx &&
     !hasToken(lines, 'neutralWord') &&
     !lines.some(line => NON_GATE_NUMERAL_PATTERN.test(line.text))
   );
 }
 
+/** Returns the tallest numbers, and every number on a line with a gate word. */
 function readGateNumbers(lines: TokenizedLine[]): number[] {
-  const numberLines = lines.filter(line => listNumbers(line).length > 0);
+  const numberLines = lines.filter(hasReliableNumber);
+  if (numberLines.length === 0 && hasToken(lines, 'nameWord')) {
+    // A number among noise can still contradict the name. Single digits are
+    // left out because noise is full of them.
+    return listKeys(lines, 'number')
+      .filter(key => key.length > 1)
+      .map(Number);
+  }
   const minHeightPx = getMaxHeightPx(numberLines) * SECONDARY_HEIGHT_RATIO;
   return numberLines
-    .filter(
-      line => line.heightPx >= minHeightPx || hasToken([line], 'gateWord'),
-    )
+    .filter(line => line.heightPx >= minHeightPx || line.kinds.has('gateWord'))
     .sort((left, right) => right.heightPx - left.heightPx)
-    .flatMap(listNumbers);
+    .flatMap(listReliableNumbers);
 }
 
-function listNumbers({tokens}: TokenizedLine): number[] {
+/** Leaves out digits that may be misread Arabic letters. */
+function listReliableNumbers({tokens, kinds}: TokenizedLine): number[] {
+  if (kinds.has('noise') && !kinds.has('gateWord')) {
+    return [];
+  }
   return tokens
-    .filter((token, index) => {
-      const adjacentKinds = [tokens[index - 1]?.kind, tokens[index + 1]?.kind];
-      return (
-        token.kind === 'number' &&
-        (adjacentKinds.includes('gateWord') || !adjacentKinds.includes('noise'))
-      );
-    })
+    .filter(
+      (token, index) => token.kind === 'number' && !isAmongNoise(tokens, index),
+    )
     .map(token => Number(token.key));
+}
+
+function isAmongNoise(tokens: SignToken[], index: number): boolean {
+  const adjacentKinds = [tokens[index - 1]?.kind, tokens[index + 1]?.kind];
+  return (
+    adjacentKinds.includes('noise') &&
+    !adjacentKinds.includes('gateWord') &&
+    !adjacentKinds.includes('number')
+  );
+}
+
+function hasReliableNumber(line: TokenizedLine): boolean {
+  return listReliableNumbers(line).length > 0;
 }
 
 function listKeys(lines: TokenizedLine[], kind: TokenKind): string[] {
@@ -130,7 +160,7 @@ function listKeys(lines: TokenizedLine[], kind: TokenKind): string[] {
 }
 
 function hasToken(lines: TokenizedLine[], kind: TokenKind): boolean {
-  return listKeys(lines, kind).length > 0;
+  return lines.some(line => line.kinds.has(kind));
 }
 
 function getMaxHeightPx(lines: SignLine[]): number {

@@ -1,4 +1,4 @@
-import {getNameIndex, hasSimilarKey} from './nameIndex';
+import {findEntriesByKey} from './nameIndex';
 import {splitWords, toSpellingKey} from './normalizeText';
 import {NEUTRAL_WORDS, NON_GATE_WORDS, VENUE_WORDS} from './signVocabulary';
 import {GATE_WORDS, STOP_WORDS} from './vocabulary';
@@ -20,8 +20,7 @@ export interface SignToken {
   key: string;
 }
 
-const SEPARATOR_PATTERN = /[\s,،&#()\-–—]+/;
-const NUMBER_LOOKALIKE_PATTERN = /^[\dOoIl]{1,3}$/;
+const SEPARATOR_PATTERN = /[\s\u200e\u200f,،&#"“”()[\]\-–—]+/;
 
 /** Splits a recognised line, in Western digits, into classified tokens. */
 export function tokenizeSignLine(text: string): SignToken[] {
@@ -35,48 +34,70 @@ export function tokenizeSignLine(text: string): SignToken[] {
       tokens.push({kind: 'number', key: String(number)});
     }
   }
-  return tokens;
+  return tokens.map((token, index) =>
+    isNameContinuation(token, tokens[index - 1])
+      ? {...token, kind: 'nameWord'}
+      : token,
+  );
+}
+
+/** True for "Escalator" in "Al-Arqam Escalator Gate". */
+function isNameContinuation(token: SignToken, previous?: SignToken): boolean {
+  return (
+    token.kind === 'nonGateWord' &&
+    previous?.kind === 'nameWord' &&
+    isNameKey(token.key)
+  );
 }
 
 function splitChunks(text: string): string[] {
   return (
     text
+      .replace(/\bW\.C\b/gi, 'WC')
       // "No.79" and "79. Kapı", but not "12:30" or "3.50".
       .replace(/([a-z])[.:]|[.:](?!\S)/gi, '$1 ')
       // "GATE79", "79GATE" and "FAHDGATE".
       .replace(/(gates?|bab|no)(?=[OIl]*\d)/gi, '$1 ')
       .replace(/(\d|[a-z]{4})(?=gate\b)/gi, '$1 ')
+      .replace(/عبد\s+/g, 'عبد')
       .split(SEPARATOR_PATTERN)
   );
 }
 
-/** Reads O as 0, and I or l as 1. "IO" is a number only after a gate word. */
+/**
+ * Reads O as 0, and I or l as 1. A chunk with no digit ("IO") or with a leading
+ * zero ("o1", a misread 91) is a number only after a gate word.
+ */
 function parseNumber(chunk: string, isAfterGateWord: boolean): number | null {
-  const isNumber =
-    NUMBER_LOOKALIKE_PATTERN.test(chunk) &&
-    (isAfterGateWord || /\d/.test(chunk));
-  if (!isNumber) {
+  const digits = chunk.replace(/[Oo]/g, '0').replace(/[Il]/g, '1');
+  if (!/^\d{1,3}$/.test(digits) || Number(digits) === 0) {
     return null;
   }
-  const number = Number(chunk.replace(/[Oo]/g, '0').replace(/[Il]/g, '1'));
-  return number > 0 ? number : null;
+  const isAmbiguous = !/\d/.test(chunk) || digits.startsWith('0');
+  return isAmbiguous && !isAfterGateWord ? null : Number(digits);
 }
 
 function tokenizeWords(chunk: string): SignToken[] {
-  const repairedChunk = repairLetters(chunk);
-  return splitWords(repairedChunk)
+  const fallbackKind = isLegible(chunk) ? 'unknownWord' : 'noise';
+  return splitWords(repairLetters(chunk))
     .filter(word => !STOP_WORDS.has(word))
     .map(word => {
       const key = toSpellingKey(word);
-      const fallbackKind = isLegible(repairedChunk) ? 'unknownWord' : 'noise';
       return {kind: classifyKnownWord(word, key) ?? fallbackKind, key};
     });
 }
 
-/** Reads 0 as O and 1 as I, and l as I in a word of capitals ("KlNG"). */
+/** Repairs "0MAR", "K1NG", "KlNG", "AI-FATH" and "CATE". */
 function repairLetters(chunk: string): string {
-  const letters = chunk.replace(/0/g, 'O').replace(/1/g, 'I');
-  return /^[A-Zl]{3,}$/.test(letters) ? letters.replace(/l/g, 'I') : letters;
+  if (!/[a-z]/i.test(chunk)) {
+    return chunk;
+  }
+  return chunk
+    .replace(/0/g, 'O')
+    .replace(/1/g, 'I')
+    .replace(/^[A-Zl]{3,}$/, capitals => capitals.replace(/l/g, 'I'))
+    .replace(/^AI$/, 'AL')
+    .replace(/^[GC6]AT[EF3]$/i, 'GATE');
 }
 
 function classifyKnownWord(word: string, key: string): TokenKind | null {
@@ -92,17 +113,19 @@ function classifyKnownWord(word: string, key: string): TokenKind | null {
   if (NEUTRAL_WORDS.has(word)) {
     return 'neutralWord';
   }
-  return getNameIndex().some(entry => hasSimilarKey(entry, key))
-    ? 'nameWord'
-    : null;
+  return isNameKey(key) ? 'nameWord' : null;
 }
 
-/** Distinguishes a printed word from noise by its case and its vowels. */
+function isNameKey(key: string): boolean {
+  return findEntriesByKey(key).length > 0;
+}
+
+/**
+ * Distinguishes a printed word from noise. Noise is short, starts in lowercase,
+ * or ends in "ll" or "Jl", which is how "ال" is misread.
+ */
 function isLegible(chunk: string): boolean {
-  const isArabic = /[ء-ي]{2}/.test(chunk);
-  const hasWordCase = /^(?:[A-Z]{4,}|[A-Z][a-z]{3,})$/.test(chunk);
-  return (
-    isArabic ||
-    (hasWordCase && /[aeou]/i.test(chunk) && !/[jl][li]$/i.test(chunk))
-  );
+  const isArabicWord = /[ء-ي]{2}/.test(chunk);
+  const isCapitalized = /^[A-Z]\D{3}/.test(chunk);
+  return isArabicWord || (isCapitalized && !/(?:ll|j[il])$/i.test(chunk));
 }

@@ -7,7 +7,7 @@ export function createWordSet(rows: string[]): ReadonlySet<string> {
 
 export const GATE_WORDS = createWordSet([
   'gate gates door doors bab baab',
-  'باب ابواب بوابه',
+  'باب بابان ابواب بوابه بوابات',
   'دروازه گيٹ darwaza',
   'pintu gerbang',
   'kapi kapisi kapilar kapilari',
@@ -15,7 +15,7 @@ export const GATE_WORDS = createWordSet([
 
 /** Articles, words for "number", and honorifics. */
 export const STOP_WORDS = createWordSet([
-  'the al el ul an un ar er ur as es us e i u ال',
+  'the al el ul an un ar er ur as es us ash e i u ال',
   'no nr num number nomor nomer numara numarali nolu رقم نمبر',
   'hz hazrat hazreti sayyidina حضرت سيدنا',
 ]);
@@ -50,10 +50,12 @@ export const NAME_SYNONYM_ROWS = [
   'makkah mecca mekke',
   'nabi nabawi prophet peygamber',
   'nisa women ladies wanita kadinlar',
-  'quds kudus',
   'quraish quraisy kureys',
   'rahmah rahma rahmet',
   'رحمه رحمت',
+  'saud suud',
   'shaibah syaibah seybe',
+  'siddiq siddique shiddiq',
+  'sultan سلطان',
   'uthman usman utsman',
 ];
