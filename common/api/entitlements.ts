@@ -5,7 +5,11 @@ import {STORE_PLATFORMS} from './constants';
 export const verifyReceiptRequestSchema = z.object({
   platform: z.enum(STORE_PLATFORMS),
   /** iOS: the signed transaction (JWS). Android: a `PlayReceipt` as JSON. */
-  receipt: z.string().min(1).max(20_000),
+  receipt: z
+    .string()
+    .min(1)
+    .max(20_000)
+    .refine(text => !text.includes('\0'), 'Must not contain NUL'),
 });
 export type VerifyReceiptRequest = z.input<typeof verifyReceiptRequestSchema>;
 

@@ -1,0 +1,60 @@
+import {
+  createFoundItemSchema,
+  foundItemsQuerySchema,
+  updateFoundItemSchema,
+} from '@gate-finder/common/api';
+import type {Express} from 'express';
+import type {AppContext} from '../context';
+import {resolveDoorwayId} from '../doorways';
+import {createNotFoundError} from '../http/ApiError';
+import {parseIdParameter, parseInput} from '../http/parseInput';
+import {
+  authenticateUser,
+  authorizePublicWrite,
+  authorizeWrite,
+} from '../users/authentication';
+import {findVisibleFoundItem, listFoundItems} from './readQueries';
+import {createFoundItem, deleteFoundItem, updateFoundItem} from './service';
+
+export function addFoundItemRoutes(app: Express, context: AppContext): void {
+  const {pool, clock} = context;
+
+  app.get('/found', async (request, response) => {
+    const userId = await authenticateUser(context, request);
+    const query = parseInput(foundItemsQuerySchema, request.query);
+    if (query.doorwayId) {
+      query.doorwayId = resolveDoorwayId(query.doorwayId, query.mosqueId);
+    }
+    response.json(await listFoundItems(pool, userId, query, clock.now()));
+  });
+
+  app.get('/found/:id', async (request, response) => {
+    const userId = await authenticateUser(context, request);
+    const id = parseIdParameter(request);
+    const item = await findVisibleFoundItem(pool, userId, id, clock.now());
+    if (!item) {
+      throw createNotFoundError('Found item', id);
+    }
+    response.json(item);
+  });
+
+  app.post('/found', async (request, response) => {
+    const userId = await authorizePublicWrite(context, request);
+    const input = parseInput(createFoundItemSchema, request.body);
+    const {item, isNew} = await createFoundItem(context, userId, input);
+    response.status(isNew ? 201 : 200).json(item);
+  });
+
+  app.patch('/found/:id', async (request, response) => {
+    const userId = await authorizePublicWrite(context, request);
+    const id = parseIdParameter(request);
+    const changes = parseInput(updateFoundItemSchema, request.body);
+    response.json(await updateFoundItem(context, userId, id, changes));
+  });
+
+  app.delete('/found/:id', async (request, response) => {
+    const userId = await authorizeWrite(context, request);
+    await deleteFoundItem(context, userId, parseIdParameter(request));
+    response.sendStatus(204);
+  });
+}

@@ -1,0 +1,81 @@
+import type {
+  LostItem,
+  LostItemPage,
+  pageQuerySchema,
+} from '@gate-finder/common/api';
+import type {z} from 'zod';
+import {queryRows, type Queryable} from '../database/query';
+import {IS_VISIBLE_TO_CALLER} from '../found/readQueries';
+import {createPage, decodeCursor} from '../http/pagination';
+import {getExpiryCutoff} from '../time';
+
+/** $1 is the caller's id, $2 the found items' expiry cutoff and $3 the current time. */
+const SELECT_CALLER_LOST_ITEMS = `
+  SELECT id, mosque_id AS "mosqueId", doorway_id AS "doorwayId", category,
+    colour, description, to_iso_string(lost_at) AS "lostAt",
+    CASE WHEN status = 'deleted' OR (status = 'open' AND closes_at <= $3)
+      THEN 'closed' ELSE status END AS status,
+    to_iso_string(created_at) AS "createdAt", counts.*
+  FROM lost_items lost
+  CROSS JOIN LATERAL (
+    SELECT count(*)::int AS "matchCount",
+      count(*) FILTER (WHERE NOT alert.seen)::int AS "unseenMatchCount"
+    FROM alerts alert
+    JOIN found_items found ON found.id = alert.found_item_id
+    WHERE alert.lost_item_id = lost.id AND lost.closes_at > $3
+      AND ${IS_VISIBLE_TO_CALLER}
+  ) counts
+  WHERE owner_id = $1`;
+
+export async function listLostItems(
+  database: Queryable,
+  userId: string,
+  query: z.output<typeof pageQuerySchema>,
+  now: Date,
+): Promise<LostItemPage> {
+  const cursor = query.cursor ? decodeCursor(query.cursor) : undefined;
+  const rows = await queryRows<LostItem>(
+    database,
+    `${SELECT_CALLER_LOST_ITEMS} AND status <> 'deleted'
+       AND ($4::timestamptz IS NULL OR (created_at, id) < ($4, $5))
+     ORDER BY created_at DESC, id DESC LIMIT $6`,
+    [
+      userId,
+      getExpiryCutoff(now),
+      now,
+      cursor?.createdAt,
+      cursor?.id,
+      query.limit + 1,
+    ],
+  );
+  return createPage(rows, query.limit, item => item);
+}
+
+export async function findLostItem(
+  database: Queryable,
+  userId: string,
+  id: string,
+  now: Date,
+  {includeDeleted = false} = {},
+): Promise<LostItem | undefined> {
+  const [item] = await queryRows<LostItem>(
+    database,
+    `${SELECT_CALLER_LOST_ITEMS} AND id = $4 AND ($5 OR status <> 'deleted')`,
+    [userId, getExpiryCutoff(now), now, id, includeDeleted],
+  );
+  return item;
+}
+
+export async function countOpenLostItems(
+  database: Queryable,
+  userId: string,
+  now: Date,
+): Promise<number> {
+  const [{count}] = await queryRows<{count: number}>(
+    database,
+    `SELECT count(*)::int FROM lost_items
+     WHERE owner_id = $1 AND status = 'open' AND closes_at > $2`,
+    [userId, now],
+  );
+  return count;
+}
