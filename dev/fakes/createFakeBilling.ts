@@ -1,4 +1,8 @@
-import type {Billing, StorePurchase} from '../../src/types/billing';
+import type {
+  Billing,
+  PurchaseResult,
+  StorePurchase,
+} from '../../src/types/billing';
 import type {Clock} from '../../src/types/device';
 import {createObservable} from '../../src/utils/observable';
 import {createFakeClock} from './createFakeClock';
@@ -6,14 +10,7 @@ import {createEmitter} from './emitter';
 
 export const FAKE_DISPLAY_PRICE = 'SAR 19.99';
 
-export const STORE_OUTCOMES = [
-  'purchased',
-  'cancelled',
-  'pending',
-  'alreadyOwned',
-  'unreachable',
-] as const;
-export type StoreOutcome = (typeof STORE_OUTCOMES)[number];
+export type StoreOutcome = PurchaseResult['status'] | 'unreachable';
 
 /** The store's record of the one purchase that an account can own. */
 export interface StoreOwnership {
@@ -33,6 +30,7 @@ export interface FakeBilling extends Billing {
   /** Records a payment and delivers it to the purchase listeners. */
   completePendingPurchase(): StorePurchase;
   getOwnership(): StoreOwnership | null;
+  clearOwnership(): void;
 }
 
 function assertReachable(
@@ -105,5 +103,6 @@ export function createFakeBilling(
       return purchase;
     },
     getOwnership: ownership.getValue,
+    clearOwnership: () => ownership.setValue(null),
   };
 }

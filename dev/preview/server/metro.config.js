@@ -1,0 +1,22 @@
+const {mergeConfig} = require('@react-native/metro-config');
+const appConfig = require('../../../metro.config');
+
+module.exports = mergeConfig(appConfig, {
+  resolver: {
+    platforms: ['web'],
+    resolverMainFields: ['browser', 'module', 'main'],
+    unstable_conditionNames: [],
+    resolveRequest: (context, moduleName, platform) =>
+      context.resolveRequest(
+        {...context, preferNativePlatform: false},
+        moduleName === 'react-native' ? 'react-native-web' : moduleName,
+        platform,
+      ),
+  },
+  // A browser needs neither React Native's polyfills nor its native start-up.
+  serializer: {
+    getModulesRunBeforeMainModule: () => [],
+    getPolyfills: () => [],
+  },
+  transformer: {assetRegistryPath: 'react-native-web/asset-registry'},
+});

@@ -1,0 +1,4 @@
+import {afterAll} from '@jest/globals';
+import {closeAllPhones} from './openPhone';
+
+afterAll(closeAllPhones);
