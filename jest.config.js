@@ -13,7 +13,7 @@ const appProject = {
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   transform: {'\\.svg$': '<rootDir>/__tests__/support/svgTransformer.js'},
   transformIgnorePatterns: [
-    'node_modules/(?!(@react-native|react-native|@react-navigation|@shopify/flash-list))',
+    'node_modules/(?!(@react-native|react-native|@react-navigation|@shopify/flash-list|lucide-static))',
   ],
 };
 

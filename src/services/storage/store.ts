@@ -17,6 +17,8 @@ export interface Store<Value> extends Observable<Value> {
    * the current value when the write fails. Updates run in call order.
    */
   updateValue(computeValue: (currentValue: Value) => Value): Promise<void>;
+  /** Writes the definition's default value. */
+  resetValue(): Promise<void>;
   /** True when the stored text failed to parse and the default is in use. */
   wasUnreadable: boolean;
 }
@@ -67,6 +69,7 @@ export function createStore<Value>(
     subscribe: observable.subscribe,
     updateValue: computeValue =>
       enqueueWrite(() => writeValue(computeValue(observable.getValue()))),
+    resetValue: () => enqueueWrite(() => writeValue(defaultValue)),
     wasUnreadable: unreadableText !== null,
   };
 }

@@ -1,0 +1,58 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import type {IconName} from '../assets/icons';
+import {colors, spacing, type ColorName} from '../utils/theme';
+import {AppText} from './AppText';
+import {Card} from './Card';
+import {Icon} from './Icon';
+
+type BannerTone = 'info' | 'warning' | 'error';
+
+const TONE_COLORS: Record<BannerTone, {icon: ColorName; border: ColorName}> = {
+  info: {icon: 'textSecondary', border: 'border'},
+  warning: {icon: 'gold', border: 'gold'},
+  error: {icon: 'error', border: 'error'},
+};
+
+interface BannerProps {
+  tone?: BannerTone;
+  icon?: IconName;
+  title?: string;
+  message: string;
+  /** Buttons that offer the way forward. */
+  children?: ReactNode;
+}
+
+export function Banner({
+  tone = 'info',
+  icon = tone === 'info' ? 'info' : 'alert',
+  title,
+  message,
+  children,
+}: BannerProps): ReactElement {
+  const toneColors = TONE_COLORS[tone];
+  return (
+    <Card style={{borderColor: colors[toneColors.border]}}>
+      <View
+        accessible
+        role={tone === 'error' ? 'alert' : undefined}
+        style={styles.row}>
+        <Icon name={icon} color={toneColors.icon} />
+        <View style={styles.texts}>
+          {title !== undefined && (
+            <AppText variant="bodyStrong">{title}</AppText>
+          )}
+          <AppText color={title === undefined ? 'text' : 'textSecondary'}>
+            {message}
+          </AppText>
+        </View>
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  texts: {flex: 1},
+});

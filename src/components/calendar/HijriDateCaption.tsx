@@ -1,0 +1,3 @@
+export function HijriDateCaption(): null {
+  return null;
+}

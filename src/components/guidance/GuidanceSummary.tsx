@@ -1,0 +1,99 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useGuidanceAnnouncement} from '../../hooks/useGuidanceAnnouncement';
+import {formatGateLabel} from '../../i18n/formatGate';
+import {formatGuidance, formatPositionSource} from '../../i18n/formatGuidance';
+import type {Gate} from '../../model/gate';
+import type {Guidance} from '../../model/guidance';
+import type {PermissionStatus} from '../../types/device';
+import {AppText} from '../AppText';
+import {Dial} from './Dial';
+import {DialCentre} from './DialCentre';
+
+interface GuidanceSummaryProps {
+  gate: Gate;
+  guidance: Guidance;
+  locationAccess: PermissionStatus;
+}
+
+/** The dial and its lines of text, which a screen reader reads as one sentence. */
+export function GuidanceSummary({
+  gate,
+  guidance,
+  locationAccess,
+}: GuidanceSummaryProps): ReactElement {
+  const {t} = useTranslation();
+  const {state, isNearKaaba} = guidance;
+  const {headline, instruction, notes} = formatGuidance(
+    t,
+    guidance,
+    gate,
+    locationAccess,
+  );
+  const sentence = [
+    formatGateLabel(t, gate),
+    ...(isNearKaaba
+      ? [instruction, t('guidance.onceOutside'), headline]
+      : [headline, instruction]),
+    ...notes,
+    ...(state === 'positionUnknown'
+      ? []
+      : [formatPositionSource(t, guidance.source)]),
+  ]
+    .flatMap(part => part.split(' · '))
+    .join(t('common.listSeparator'));
+  useGuidanceAnnouncement(guidance, sentence);
+
+  return (
+    <View
+      accessible
+      role="img"
+      accessibilityLabel={sentence}
+      style={styles.summary}>
+      {isNearKaaba && (
+        <AppText variant="bodyStrong" isCentered>
+          {instruction}
+        </AppText>
+      )}
+      <View
+        style={[styles.dial, state === 'positionUnknown' && styles.emptyDial]}>
+        <View style={StyleSheet.absoluteFill}>
+          <Dial gate={gate} guidance={guidance} />
+        </View>
+        <DialCentre guidance={guidance} />
+      </View>
+      {isNearKaaba && (
+        <AppText variant="caption" color="textSecondary" isCentered>
+          {t('guidance.onceOutside')}
+        </AppText>
+      )}
+      <AppText
+        variant={state === 'enRoute' ? 'captionStrong' : 'subtitle'}
+        isCentered>
+        {headline}
+      </AppText>
+      {!isNearKaaba && (
+        <AppText color="textSecondary" isCentered>
+          {instruction}
+        </AppText>
+      )}
+      {notes.map(note => (
+        <AppText key={note} variant="caption" color="gold" isCentered>
+          {note}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {flexGrow: 1, gap: 2},
+  dial: {
+    flexGrow: 1,
+    minHeight: 232,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  emptyDial: {minHeight: 150},
+});

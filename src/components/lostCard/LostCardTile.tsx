@@ -1,0 +1,3 @@
+export function LostCardTile(): null {
+  return null;
+}

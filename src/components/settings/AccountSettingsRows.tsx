@@ -1,0 +1,3 @@
+export function AccountSettingsRows(): null {
+  return null;
+}

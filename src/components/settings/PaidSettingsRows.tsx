@@ -1,0 +1,3 @@
+export function PaidSettingsRows(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function useUnseenAlertCount(): number {
+  return 0;
+}

@@ -1,0 +1,51 @@
+import type {Translation} from '../../translation';
+import type {common as english} from '../en/common';
+
+export const common: Translation<typeof english, 'id'> = {
+  appName: 'Cari Pintu',
+  shortAppName: 'Cari Pintu',
+  tabs: {
+    Home: 'Kembali',
+    FoundFeed: 'Temuan',
+    Calendar: 'Kalender',
+    Settings: 'Setelan',
+  },
+  tabWithBadge: '{{label}}, kecocokan baru: {{badgeCount}}',
+  back: 'Kembali',
+  cancel: 'Batal',
+  close: 'Tutup',
+  closeDialog: 'Tutup dialog',
+  confirm: 'Konfirmasi',
+  delete: 'Hapus',
+  edit: 'Ubah',
+  ok: 'Oke',
+  retry: 'Coba lagi',
+  save: 'Simpan',
+  loading: 'Memuat',
+  openSettings: 'Buka setelan ponsel',
+  takePhoto: 'Ambil foto',
+  choosePhoto: 'Pilih foto',
+  discardTitle: 'Buang perubahan?',
+  discardMessage: 'Yang Anda isi belum disimpan.',
+  discard: 'Buang',
+  keepEditing: 'Lanjut mengisi',
+  listSeparator: ', ',
+  metres: '{{value}} m',
+  kilometres: '{{value}} km',
+  justNow: 'baru saja',
+  minutesAgo_other: '{{count}} menit lalu',
+  hoursAgo_other: '{{count}} jam lalu',
+  daysAgo_other: '{{count}} hari lalu',
+  writeFailed:
+    'Belum tersimpan. Kosongkan sedikit ruang di ponsel, lalu coba lagi.',
+  readFailed:
+    'Penyimpanan ponsel tidak terbaca. Tidak ada yang terhapus. Coba lagi atau mulai ulang ponsel.',
+  dataUnreadable:
+    'Sebagian data tersimpan tidak terbaca. Periksa setelan, pengingat, dan kiriman Anda.',
+  crashTitle: 'Terjadi kesalahan',
+  crashMessage: 'Semua yang Anda simpan masih ada di ponsel ini.',
+  openFailed: 'Ponsel ini tidak dapat membukanya.',
+  callFailed: 'Panggilan tidak dapat dimulai. Tekan sendiri {{phoneNumber}}.',
+  cameraDenied: 'Izinkan kamera di setelan ponsel, atau pilih foto.',
+  pickFailed: 'Foto tidak dapat dibuka. Coba foto lain.',
+};

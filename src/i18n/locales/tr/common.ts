@@ -1,0 +1,55 @@
+import type {Translation} from '../../translation';
+import type {common as english} from '../en/common';
+
+export const common: Translation<typeof english, 'tr'> = {
+  appName: 'Kapı Bulucu',
+  shortAppName: 'Kapı Bulucu',
+  tabs: {
+    Home: 'Dönüş',
+    FoundFeed: 'Bulunan',
+    Calendar: 'Takvim',
+    Settings: 'Ayarlar',
+  },
+  tabWithBadge: '{{label}}, yeni eşleşme: {{badgeCount}}',
+  back: 'Geri',
+  cancel: 'Vazgeç',
+  close: 'Kapat',
+  closeDialog: 'Pencereyi kapat',
+  confirm: 'Onayla',
+  delete: 'Sil',
+  edit: 'Düzenle',
+  ok: 'Tamam',
+  retry: 'Tekrar dene',
+  save: 'Kaydet',
+  loading: 'Yükleniyor',
+  openSettings: 'Telefon ayarlarını aç',
+  takePhoto: 'Fotoğraf çek',
+  choosePhoto: 'Fotoğraf seç',
+  discardTitle: 'Değişiklikler silinsin mi?',
+  discardMessage: 'Girdiğiniz bilgiler kaydedilmedi.',
+  discard: 'Kaydetmeden çık',
+  keepEditing: 'Düzenlemeye devam et',
+  listSeparator: ', ',
+  metres: '{{value}} m',
+  kilometres: '{{value}} km',
+  justNow: 'az önce',
+  minutesAgo_one: '{{count}} dk önce',
+  minutesAgo_other: '{{count}} dk önce',
+  hoursAgo_one: '{{count}} saat önce',
+  hoursAgo_other: '{{count}} saat önce',
+  daysAgo_one: '{{count}} gün önce',
+  daysAgo_other: '{{count}} gün önce',
+  writeFailed: 'Kaydedilemedi. Telefonunuzda yer açıp tekrar deneyin.',
+  readFailed:
+    'Telefon belleği okunamadı. Hiçbir şey silinmedi. Tekrar deneyin veya telefonu yeniden başlatın.',
+  dataUnreadable:
+    'Kayıtlı verilerin bir kısmı okunamadı. Ayarlarınızı, hatırlatıcılarınızı ve ilanlarınızı kontrol edin.',
+  crashTitle: 'Bir sorun oluştu',
+  crashMessage: 'Kaydettiğiniz her şey bu telefonda duruyor.',
+  openFailed: 'Bu telefonda açılamadı.',
+  callFailed:
+    'Arama başlatılamadı. {{phoneNumber}} numarasını kendiniz arayın.',
+  cameraDenied:
+    'Telefon ayarlarından kameraya izin verin veya bir fotoğraf seçin.',
+  pickFailed: 'Fotoğraf açılamadı. Başka bir fotoğraf deneyin.',
+};

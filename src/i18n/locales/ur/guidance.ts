@@ -1,0 +1,62 @@
+import type {Translation} from '../../translation';
+import type {guidance as english} from '../en/guidance';
+
+export const guidance: Translation<typeof english, 'ur'> = {
+  accuracy: 'درستگی {{distance}}',
+  approximate: 'اندازاً ({{distance}})',
+  fromGate: '{{name}} سے',
+  gatesAlong_one: '{{count}} گیٹ آگے',
+  gatesAlong_other: '{{count}} گیٹ آگے',
+  clockwise: 'گھڑی کی سمت',
+  counterclockwise: 'گھڑی کی الٹی سمت',
+  followRing: {
+    right: 'مسجد کو دائیں طرف رکھ کر چلیں',
+    left: 'مسجد کو بائیں طرف رکھ کر چلیں',
+  },
+  leaveTawaf: 'فارغ ہو کر ہجوم کے ساتھ چلتے رہیں اور آہستہ آہستہ باہر نکلیں',
+  onceOutside: 'باہر نکلنے کے بعد',
+  lookForSign: 'آپ کا گیٹ قریب ہے۔ نمبر {{number}} دیکھیں',
+  goToStart:
+    '{{name}} سے شروع کریں، جو آپ سے {{distance}} {{direction}} میں ہے',
+  walkStraight: '{{direction}} کی طرف {{name}} تک چلیں',
+  straightLine: '{{distance}} · {{direction}}',
+  openGroundLine: '{{distance}} · کھلے صحن سے',
+  total: 'پہلے {{name}} تک · کل {{distance}}',
+  madinahGap: 'گیٹ 35 اور 37 کے درمیان راستہ بند ہو سکتا ہے',
+  arrived: 'آپ اپنے گیٹ پر ہیں',
+  checkSign: 'دیکھ لیں کہ بورڈ پر {{number}} لکھا ہے',
+  followSigns:
+    'گیٹ {{number}} ہمارے نقشے پر نہیں۔ گیٹ {{mappedNumber}} سے آگے بورڈ دیکھ کر چلیں',
+  outsideMosque: 'لگتا ہے آپ مسجد سے باہر ہیں',
+  distanceToGate: 'گیٹ آپ سے {{distance}} {{direction}} میں ہے',
+  otherMosque: 'یہ گیٹ {{mosque}}، {{city}} میں ہے',
+  currentMosque: 'آپ اس وقت {{mosque}} میں ہیں',
+  nextGates: 'اگلے گیٹ: {{numbers}}',
+  nowAt: 'میں اب {{name}} پر ہوں',
+  tapWhenReached: 'گیٹ پر پہنچ کر اس کا نمبر دبائیں',
+  manualAge: 'مقام آپ نے {{age}} بتایا',
+  useGps: 'GPS استعمال کریں',
+  compass: {
+    north: 'شمال',
+    northEast: 'شمال مشرق',
+    east: 'مشرق',
+    southEast: 'جنوب مشرق',
+    south: 'جنوب',
+    southWest: 'جنوب مغرب',
+    west: 'مغرب',
+    northWest: 'شمال مغرب',
+  },
+  kaaba: {
+    gate: 'گیٹ {{number}} {{side}} ہے',
+    exit: 'پہلے گیٹ {{number}} سے نکلیں، جو {{side}} ہے',
+    atCorner: '{{corner}} کی طرف',
+    betweenCorners: '{{first}} اور {{second}} کے درمیان',
+    legend: 'سفید نقطہ: حجرِ اسود',
+    corner: {
+      blackStone: 'حجرِ اسود',
+      iraqi: 'رکنِ عراقی',
+      levantine: 'رکنِ شامی',
+      yemeni: 'رکنِ یمانی',
+    },
+  },
+};

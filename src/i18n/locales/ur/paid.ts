@@ -1,0 +1,4 @@
+import type {Translation} from '../../translation';
+import type {paid as english} from '../en/paid';
+
+export const paid: Translation<typeof english, 'ur'> = {};

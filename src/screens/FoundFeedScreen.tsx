@@ -1,0 +1,3 @@
+export function FoundFeedScreen(): null {
+  return null;
+}
