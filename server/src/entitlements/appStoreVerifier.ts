@@ -8,8 +8,8 @@ import type {ReceiptVerification, ReceiptVerifier} from './receiptVerifier';
 
 // Apple's root also certifies developers. Only the App Store's own signing
 // chain has these extensions.
-export const LEAF_EXTENSION_OID = '1.2.840.113635.100.6.11.1';
-export const INTERMEDIATE_EXTENSION_OID = '1.2.840.113635.100.6.2.1';
+const LEAF_EXTENSION_OID = '1.2.840.113635.100.6.11.1';
+const INTERMEDIATE_EXTENSION_OID = '1.2.840.113635.100.6.2.1';
 
 /** App Review buys in the sandbox and calls the production server. */
 const ACCEPTED_ENVIRONMENTS = ['Production', 'Sandbox'];
