@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">PilgrimGateFinder</string>
+    <string name="app_name">Gate Finder</string>
 </resources>

@@ -1,0 +1,8 @@
+import {trigger} from 'react-native-haptic-feedback';
+import type {Haptics} from '../../types/device';
+
+export const haptics: Haptics = {
+  triggerSuccess() {
+    trigger('notificationSuccess', {enableVibrateFallback: true});
+  },
+};
