@@ -1,3 +1,6 @@
+import {useStores} from '../contexts/StoresContext';
+import {useObservable} from './useObservable';
+
 export function useIsPro(): boolean {
-  return false;
+  return useObservable(useStores().entitlement).isPro;
 }

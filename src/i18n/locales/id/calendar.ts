@@ -1,4 +1,86 @@
 import type {Translation} from '../../translation';
 import type {calendar as english} from '../en/calendar';
 
-export const calendar: Translation<typeof english, 'id'> = {};
+export const calendar: Translation<typeof english, 'id'> = {
+  months: {
+    1: 'Januari',
+    2: 'Februari',
+    3: 'Maret',
+    4: 'April',
+    5: 'Mei',
+    6: 'Juni',
+    7: 'Juli',
+    8: 'Agustus',
+    9: 'September',
+    10: 'Oktober',
+    11: 'November',
+    12: 'Desember',
+  },
+  hijriMonths: {
+    1: 'Muharam',
+    2: 'Safar',
+    3: 'Rabiulawal',
+    4: 'Rabiulakhir',
+    5: 'Jumadilawal',
+    6: 'Jumadilakhir',
+    7: 'Rajab',
+    8: 'Syakban',
+    9: 'Ramadan',
+    10: 'Syawal',
+    11: 'Zulkaidah',
+    12: 'Zulhijah',
+  },
+  weekdays: {
+    0: 'Minggu',
+    1: 'Senin',
+    2: 'Selasa',
+    3: 'Rabu',
+    4: 'Kamis',
+    5: 'Jumat',
+    6: 'Sabtu',
+  },
+  fullDate: '{{weekday}}, {{date}}',
+  timeBeforeNoon: '{{hour24}}.{{minute}}',
+  timeAfterNoon: '{{hour24}}.{{minute}}',
+  chooseDateTime: 'Pilih tanggal dan waktu',
+  makkahTimeNote: 'Di Makkah dan Madinah: {{time}}',
+  duration: {
+    days_other: '{{count}} hari',
+    hours_other: '{{count}} jam',
+    minutes_other: '{{count}} menit',
+  },
+  unit: {
+    days_other: 'hari',
+    hours_other: 'jam',
+    minutes_other: 'menit',
+  },
+  makkahTime: 'Waktu Makkah',
+  ummAlQura: 'Ummul Qura',
+  remaining: '{{duration}} lagi',
+  today: 'Hari ini',
+  ramadan: 'Ramadan',
+  ramadanToday: 'Hari ini hari ke-{{day}} Ramadan',
+  nextRamadan: 'Ramadan berikutnya: {{date}}',
+  hajj: 'Haji',
+  hajjStart: '8–13 Zulhijah · mulai {{date}}',
+  hajjToday: 'Hari ini: {{name}}',
+  nextHajjDay: 'Hari haji berikutnya: {{date}}',
+  hajjDays: {
+    8: 'Hari Tarwiyah',
+    9: 'Hari Arafah',
+    10: 'Iduladha',
+    11: 'Hari Tasyrik pertama',
+    12: 'Hari Tasyrik kedua',
+    13: 'Hari Tasyrik ketiga',
+  },
+  optionalDay: '{{name}} (opsional)',
+  beyondRange:
+    'Tanggal berikutnya jatuh setelah {{lastYear}} H, batas akhir kalender ini.',
+  moonSightingNote:
+    'Pengumuman resmi rukyatul hilal dapat menggeser tanggal ini satu hari.',
+  midnightNote:
+    'Tanggal berganti pada tengah malam waktu Makkah, di mana pun Anda berada.',
+  clockOutOfRangeTitle: 'Periksa tanggal ponsel',
+  clockOutOfRangeMessage:
+    'Kalender ini mencakup {{firstYear}} sampai {{lastYear}} H, dan tanggal ponsel Anda di luar rentang itu. Perbaiki di setelan ponsel.',
+};

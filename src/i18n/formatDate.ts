@@ -1,0 +1,94 @@
+import type {TFunction} from 'i18next';
+import {
+  getDifferingMakkahTime,
+  getPhoneTime,
+  type WallClockTime,
+} from '../model/calendar/wallClock';
+import type {Countdown, GregorianDate, HijriDate} from '../model/hijriCalendar';
+
+// Names come from the locales: Hermes's Intl varies by phone in digits and calendar.
+const MONTH_KEYS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12] as const;
+const WEEKDAY_KEYS = [0, 1, 2, 3, 4, 5, 6] as const;
+
+/** Returns "29 Rajab 1448". */
+export function formatHijriDate(
+  t: TFunction,
+  {year, month, day}: HijriDate,
+): string {
+  return `${day} ${t(`calendar.hijriMonths.${MONTH_KEYS[month - 1]}`)} ${year}`;
+}
+
+/** Returns "7 January 2027". */
+export function formatGregorianDate(
+  t: TFunction,
+  {year, month, day}: GregorianDate,
+): string {
+  return `${day} ${t(`calendar.months.${MONTH_KEYS[month - 1]}`)} ${year}`;
+}
+
+/** Returns "Thursday 7 January 2027". */
+export function formatFullDate(t: TFunction, date: GregorianDate): string {
+  return t('calendar.fullDate', {
+    weekday: t(`calendar.weekdays.${WEEKDAY_KEYS[date.weekday]}`),
+    date: formatGregorianDate(t, date),
+  });
+}
+
+function formatWallClockTime(
+  t: TFunction,
+  {hour, minute}: WallClockTime,
+): string {
+  return t(hour < 12 ? 'calendar.timeBeforeNoon' : 'calendar.timeAfterNoon', {
+    hour12: hour % 12 || 12,
+    hour24: formatTwoDigits(hour),
+    minute: formatTwoDigits(minute),
+  });
+}
+
+function formatWallClockDateTime(t: TFunction, time: WallClockTime): string {
+  return [formatGregorianDate(t, time), formatWallClockTime(t, time)].join(
+    t('common.listSeparator'),
+  );
+}
+
+export function formatTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+/** Returns "2:30 PM", in the phone's time zone. */
+export function formatTime(t: TFunction, instant: Date): string {
+  return formatWallClockTime(t, getPhoneTime(instant));
+}
+
+/** Returns "7 January 2027, 2:30 PM", in the phone's time zone. */
+export function formatDateTime(t: TFunction, instant: Date): string {
+  return formatWallClockDateTime(t, getPhoneTime(instant));
+}
+
+/**
+ * Returns "In Makkah and Madinah: 10:30 AM", with the date when that differs
+ * too, or undefined when the phone is on Makkah time.
+ */
+export function formatMakkahTimeNote(
+  t: TFunction,
+  instant: Date,
+): string | undefined {
+  const makkahTime = getDifferingMakkahTime(instant);
+  if (makkahTime === null) {
+    return undefined;
+  }
+  return t('calendar.makkahTimeNote', {
+    time:
+      makkahTime.day === instant.getDate()
+        ? formatWallClockTime(t, makkahTime)
+        : formatWallClockDateTime(t, makkahTime),
+  });
+}
+
+/** Returns "31 days, 9 hours, 20 minutes", without the units that are zero. */
+export function formatCountdown(t: TFunction, countdown: Countdown): string {
+  return (['days', 'hours', 'minutes'] as const)
+    .filter(unit => countdown[unit] > 0)
+    .map(unit => t(`calendar.duration.${unit}`, {count: countdown[unit]}))
+    .join(t('common.listSeparator'));
+}
