@@ -6,7 +6,8 @@ jest.mock('uuid', () =>
 );
 
 it("creates a version 4 UUID from the platform's random bytes", () => {
-  // Hermes has no `crypto`.
+  // The phone runs without the legacy bridge, and Hermes has no `crypto`.
+  global.RN$Bridgeless = true;
   Object.defineProperty(global, 'crypto', {value: undefined, writable: true});
   NativeModules.RNGetRandomValues = {
     getRandomBase64: byteCount =>
