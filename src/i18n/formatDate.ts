@@ -7,15 +7,50 @@ import {
 import type {Countdown, GregorianDate, HijriDate} from '../model/hijriCalendar';
 
 // Names come from the locales: Hermes's Intl varies by phone in digits and calendar.
-const MONTH_KEYS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12] as const;
-const WEEKDAY_KEYS = [0, 1, 2, 3, 4, 5, 6] as const;
+const MONTH_KEYS = [
+  'january',
+  'february',
+  'march',
+  'april',
+  'may',
+  'june',
+  'july',
+  'august',
+  'september',
+  'october',
+  'november',
+  'december',
+] as const;
+const HIJRI_MONTH_KEYS = [
+  'muharram',
+  'safar',
+  'rabiAlAwwal',
+  'rabiAlThani',
+  'jumadaAlUla',
+  'jumadaAlAkhirah',
+  'rajab',
+  'shaban',
+  'ramadan',
+  'shawwal',
+  'dhuAlQadah',
+  'dhuAlHijjah',
+] as const;
+const WEEKDAY_KEYS = [
+  'sunday',
+  'monday',
+  'tuesday',
+  'wednesday',
+  'thursday',
+  'friday',
+  'saturday',
+] as const;
 
 /** Returns "29 Rajab 1448". */
 export function formatHijriDate(
   t: TFunction,
   {year, month, day}: HijriDate,
 ): string {
-  return `${day} ${t(`calendar.hijriMonths.${MONTH_KEYS[month - 1]}`)} ${year}`;
+  return `${day} ${t(`calendar.hijriMonths.${HIJRI_MONTH_KEYS[month - 1]}`)} ${year}`;
 }
 
 /** Returns "7 January 2027". */
