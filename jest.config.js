@@ -2,7 +2,7 @@ const logicProject = {
   ...require('./jest.node.config'),
   displayName: 'logic',
   testMatch: [
-    '<rootDir>/__tests__/{common,model,scripts,services}/**/*.test.ts',
+    '<rootDir>/__tests__/{common,design,model,scripts,services}/**/*.test.ts',
   ],
 };
 

@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {IconName} from '../assets/icons';
-import {colors, spacing, type ColorName} from '../utils/theme';
+import {colors, type ColorName} from '../utils/theme';
 import {AppText} from './AppText';
 import {Card} from './Card';
 import {Icon} from './Icon';
@@ -53,6 +53,6 @@ export function Banner({
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  row: {flexDirection: 'row', alignItems: 'flex-start', gap: 12},
   texts: {flex: 1},
 });

@@ -7,9 +7,10 @@ import {
 import type {Guidance, Leg} from './guidance';
 import {getDialAngleDeg} from './ringRoute';
 
-/** Markers closer than this would overlap and leave no room for the arrow. */
-const MIN_MARKER_SEPARATION_DEG = 24;
-const MIN_LABEL_SEPARATION_DEG = 17;
+/** A shorter arrow would not show its direction. */
+const MIN_ARROW_SWEEP_DEG = 26;
+/** Two markers this far apart just touch. */
+const MARKER_WIDTH_DEG = 17;
 const QUADRANT_DEG = 90;
 
 /** Angles are in degrees, clockwise from the top of the dial. */
@@ -18,7 +19,6 @@ export interface DialLayout {
   destination: Doorway;
   /** Null when the user is not on that ring. */
   userAngleDeg: number | null;
-  isUserAtDestination: boolean;
   /** From the user to `destination`, positive clockwise. Null for no arrow. */
   arrowSweepDeg: number | null;
 }
@@ -26,20 +26,23 @@ export interface DialLayout {
 function computeLegLayout(leg: Leg): DialLayout {
   const fromAngleDeg = getDialAngleDeg(leg.from);
   const toAngleDeg = getDialAngleDeg(leg.to);
-  const layout = {destination: leg.to, isUserAtDestination: false};
 
   if (leg.kind === 'openGround') {
     const isSameRing = leg.from.ringId === leg.to.ringId;
     return {
-      ...layout,
+      destination: leg.to,
       userAngleDeg: isSameRing ? fromAngleDeg : null,
       arrowSweepDeg: null,
     };
   }
   const sign = leg.direction === 'clockwise' ? 1 : -1;
   const spanDeg = wrapValue(sign * (toAngleDeg - fromAngleDeg), 360);
-  const arrowSweepDeg = sign * Math.max(spanDeg, MIN_MARKER_SEPARATION_DEG);
-  return {...layout, userAngleDeg: toAngleDeg - arrowSweepDeg, arrowSweepDeg};
+  const arrowSweepDeg = sign * Math.max(spanDeg, MIN_ARROW_SWEEP_DEG);
+  return {
+    destination: leg.to,
+    userAngleDeg: toAngleDeg - arrowSweepDeg,
+    arrowSweepDeg,
+  };
 }
 
 export function computeDialLayout(
@@ -49,11 +52,12 @@ export function computeDialLayout(
   if (guidance.state === 'enRoute') {
     return computeLegLayout(guidance.leg);
   }
-  const isUserAtDestination = 'currentDoorway' in guidance;
+  const isUserAtTarget = 'currentDoorway' in guidance;
   return {
     destination: targetDoorway,
-    userAngleDeg: isUserAtDestination ? getDialAngleDeg(targetDoorway) : null,
-    isUserAtDestination,
+    userAngleDeg: isUserAtTarget
+      ? getDialAngleDeg(targetDoorway) - MARKER_WIDTH_DEG
+      : null,
     arrowSweepDeg: null,
   };
 }
@@ -74,11 +78,20 @@ export function listLandmarkDoorways(ringId: RingId): Doorway[] {
   });
 }
 
-export function isNearMarker(layout: DialLayout, angleDeg: number): boolean {
-  return [getDialAngleDeg(layout.destination), layout.userAngleDeg].some(
-    markerAngleDeg =>
-      markerAngleDeg !== null &&
-      Math.abs(wrapValue(angleDeg - markerAngleDeg + 180, 360) - 180) <
-        MIN_LABEL_SEPARATION_DEG,
+/** True when `doorway` is on the dial's ring, clear of the user and the destination. */
+export function hasRoomOnDial(layout: DialLayout, doorway: Doorway): boolean {
+  const markerAnglesDeg = [
+    getDialAngleDeg(layout.destination),
+    layout.userAngleDeg,
+  ];
+  return (
+    doorway.ringId === layout.destination.ringId &&
+    markerAnglesDeg.every(
+      angleDeg =>
+        angleDeg === null ||
+        Math.abs(
+          wrapValue(getDialAngleDeg(doorway) - angleDeg + 180, 360) - 180,
+        ) > MARKER_WIDTH_DEG,
+    )
   );
 }

@@ -20,6 +20,8 @@ import {DoorwayRow} from './DoorwayRow';
 
 /** By default FlashList scrolls to keep a row in view, which hides the best result. */
 const NO_SCROLL_ANCHOR = {disabled: true};
+/** The placeholder cannot wrap. */
+const MAX_SEARCH_FONT_SCALE = 1.15;
 
 interface DoorwayPickerProps {
   mosqueId: MosqueId;
@@ -72,6 +74,7 @@ export function DoorwayPicker({
             icon="search"
             accessibilityLabel={t('gates.searchLabel')}
             placeholder={t('gates.searchLabel')}
+            maxFontSizeMultiplier={MAX_SEARCH_FONT_SCALE}
             autoCorrect={false}
             autoCapitalize="none"
             enterKeyHint="search"

@@ -1,72 +1,92 @@
 import {getDoorway} from '@gate-finder/common/gates';
-import {useMemo, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {Svg} from 'react-native-svg';
 import {
   computeDialLayout,
-  isNearMarker,
+  hasRoomOnDial,
   listLandmarkDoorways,
 } from '../../model/dialLayout';
-import {createGate, type Gate} from '../../model/gate';
+import type {Gate} from '../../model/gate';
 import type {Guidance} from '../../model/guidance';
-import {getDialAngleDeg} from '../../model/ringRoute';
 import {DialArrow} from './DialArrow';
-import {DIAL_VIEW_BOX, getPolarPoint, RING_RADIUS} from './dialGeometry';
-import {DestinationMarker, LandmarkLabel, UserMarker} from './DialMarkers';
+import {DialCentre} from './DialCentre';
+import {DIAL_VIEW_BOX} from './dialGeometry';
+import {DoorwayMarker, LandmarkLabel, UserMarker} from './DialMarkers';
 import {DialRing} from './DialRing';
 
-const LANDMARK_RADIUS = RING_RADIUS + 25;
-const DESTINATION_RADIUS = RING_RADIUS + 6;
-/** Just inside the destination marker, which the user marker would otherwise cover. */
-const ARRIVED_USER_RADIUS = RING_RADIUS - 34;
+/** Below this height, landmark labels would be under 14 dp. */
+const MIN_FULL_HEIGHT_DP = 264;
+const COMPACT_MARKER_SCALE = 1.3;
 
 interface DialProps {
   gate: Gate;
   guidance: Guidance;
 }
 
-/** Holds digits only, because SVG text breaks Arabic joining on Android. */
+/**
+ * Takes the height that the screen has left. The SVG holds digits only, because
+ * its text breaks Arabic joining on Android.
+ */
 export function Dial({gate, guidance}: DialProps): ReactElement {
-  const layout = computeDialLayout(guidance, getDoorway(gate.doorwayId));
-  const {destination, userAngleDeg, isUserAtDestination, arrowSweepDeg} =
-    layout;
-  const landmarks = useMemo(
-    () => listLandmarkDoorways(destination.ringId),
-    [destination.ringId],
-  );
-  const destinationNumber = createGate(destination, gate.gateNumber).gateNumber;
+  const [isCompact, setIsCompact] = useState(false);
+  const targetDoorway = getDoorway(gate.doorwayId);
+  const layout = computeDialLayout(guidance, targetDoorway);
+  const {destination, userAngleDeg, arrowSweepDeg} = layout;
+  const landmarks = isCompact ? [] : listLandmarkDoorways(destination.ringId);
+  const markedDoorways = hasRoomOnDial(layout, targetDoorway)
+    ? [targetDoorway, destination]
+    : [destination];
 
   return (
-    <Svg width="100%" height="100%" viewBox={DIAL_VIEW_BOX}>
-      <DialRing ringId={destination.ringId} />
-      {landmarks
-        .filter(doorway => !isNearMarker(layout, getDialAngleDeg(doorway)))
-        .map(doorway => (
-          <LandmarkLabel
-            key={doorway.id}
-            point={getPolarPoint(LANDMARK_RADIUS, getDialAngleDeg(doorway))}
-            gateNumber={doorway.gateNumbers[0]}
-          />
-        ))}
-      {userAngleDeg !== null && arrowSweepDeg !== null && (
-        <DialArrow
-          startAngleDeg={userAngleDeg}
-          sweepDeg={arrowSweepDeg}
-          isDimmed={guidance.isNearKaaba}
-        />
-      )}
-      {userAngleDeg !== null && (
-        <UserMarker
-          point={getPolarPoint(
-            isUserAtDestination ? ARRIVED_USER_RADIUS : RING_RADIUS,
-            userAngleDeg,
+    <View
+      onLayout={event =>
+        setIsCompact(event.nativeEvent.layout.height < MIN_FULL_HEIGHT_DP)
+      }
+      style={[
+        styles.dial,
+        guidance.state === 'positionUnknown' && styles.withoutDistance,
+      ]}>
+      <View style={StyleSheet.absoluteFill}>
+        <Svg width="100%" height="100%" viewBox={DIAL_VIEW_BOX}>
+          <DialRing ringId={destination.ringId} />
+          {landmarks
+            .filter(
+              doorway =>
+                hasRoomOnDial(layout, doorway) && doorway !== targetDoorway,
+            )
+            .map(doorway => (
+              <LandmarkLabel key={doorway.id} doorway={doorway} />
+            ))}
+          {userAngleDeg !== null && arrowSweepDeg !== null && (
+            <DialArrow
+              startAngleDeg={userAngleDeg}
+              sweepDeg={arrowSweepDeg}
+              isDimmed={guidance.isNearKaaba}
+            />
           )}
-        />
-      )}
-      <DestinationMarker
-        point={getPolarPoint(DESTINATION_RADIUS, getDialAngleDeg(destination))}
-        gateNumber={destinationNumber}
-        isTarget={destinationNumber === gate.gateNumber}
-      />
-    </Svg>
+          {userAngleDeg !== null && <UserMarker angleDeg={userAngleDeg} />}
+          {markedDoorways.map(doorway => (
+            <DoorwayMarker
+              key={doorway.id}
+              doorway={doorway}
+              gate={gate}
+              scale={isCompact ? COMPACT_MARKER_SCALE : 1}
+            />
+          ))}
+        </Svg>
+      </View>
+      <DialCentre guidance={guidance} isCompact={isCompact} />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  dial: {
+    flexGrow: 1,
+    minHeight: 200,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  withoutDistance: {minHeight: 164},
+});

@@ -9,10 +9,14 @@ import {Icon} from '../Icon';
 
 interface DialCentreProps {
   guidance: Guidance;
+  isCompact: boolean;
 }
 
 /** The ring bounds this text, so it keeps its size; the lines below the dial scale. */
-export function DialCentre({guidance}: DialCentreProps): ReactElement {
+export function DialCentre({
+  guidance,
+  isCompact,
+}: DialCentreProps): ReactElement {
   const {t} = useTranslation();
   if (guidance.state === 'positionUnknown') {
     return <Icon name="locateOff" size={40} color="textSecondary" />;
@@ -32,7 +36,7 @@ export function DialCentre({guidance}: DialCentreProps): ReactElement {
         />
       ) : (
         <AppText
-          variant={guidance.isNearKaaba ? 'title' : 'headline'}
+          variant={isCompact ? 'title' : 'headline'}
           isCentered
           maxFontSizeMultiplier={1}>
           {formatDistance(t, distanceM)}

@@ -1,26 +1,24 @@
+import type {Doorway} from '@gate-finder/common/gates';
 import type {ReactElement} from 'react';
 import {Circle, G, Path, Rect, Text} from 'react-native-svg';
+import {createGate, type Gate} from '../../model/gate';
+import {getDialAngleDeg} from '../../model/ringRoute';
 import {colors} from '../../utils/theme';
 import {NUMBER_FONT_FAMILIES} from '../../utils/typography';
-import type {Point} from './dialGeometry';
+import {getPolarPoint, RING_RADIUS} from './dialGeometry';
 
-interface MarkerProps {
-  point: Point;
+const DOORWAY_MARKER_RADIUS = RING_RADIUS + 6;
+const LANDMARK_RADIUS = RING_RADIUS + 25;
+
+interface UserMarkerProps {
+  angleDeg: number;
 }
 
-interface NumberMarkerProps extends MarkerProps {
-  gateNumber: number;
-}
-
-interface DestinationMarkerProps extends NumberMarkerProps {
-  /** Gold marks the target; the end of an earlier leg is green. */
-  isTarget: boolean;
-}
-
-export function UserMarker({point}: MarkerProps): ReactElement {
+export function UserMarker({angleDeg}: UserMarkerProps): ReactElement {
+  const {x, y} = getPolarPoint(RING_RADIUS, angleDeg);
   return (
     <G
-      transform={`translate(${point.x} ${point.y})`}
+      transform={`translate(${x} ${y})`}
       stroke={colors.onAccent}
       strokeWidth={2}
       fill="none">
@@ -31,21 +29,30 @@ export function UserMarker({point}: MarkerProps): ReactElement {
   );
 }
 
-export function DestinationMarker({
-  point,
-  gateNumber,
-  isTarget,
-}: DestinationMarkerProps): ReactElement {
-  const width = gateNumber > 99 ? 54 : 42;
+interface DoorwayMarkerProps {
+  doorway: Doorway;
+  /** Its marker is gold. A doorway on the way to it is green. */
+  gate: Gate;
+  scale: number;
+}
+
+export function DoorwayMarker({
+  doorway,
+  gate,
+  scale,
+}: DoorwayMarkerProps): ReactElement {
+  const {x, y} = getPolarPoint(DOORWAY_MARKER_RADIUS, getDialAngleDeg(doorway));
+  const {gateNumber} = createGate(doorway, gate.gateNumber);
+  const width = gateNumber > 99 ? 52 : 40;
   return (
-    <G transform={`translate(${point.x} ${point.y})`}>
+    <G transform={`translate(${x} ${y}) scale(${scale})`}>
       <Rect
         x={-width / 2}
-        y={-19}
+        y={-18}
         width={width}
-        height={38}
-        rx={11}
-        fill={isTarget ? colors.gold : colors.primary}
+        height={36}
+        rx={10}
+        fill={gateNumber === gate.gateNumber ? colors.gold : colors.primary}
         stroke={colors.onAccent}
         strokeWidth={2}
       />
@@ -61,19 +68,21 @@ export function DestinationMarker({
   );
 }
 
-export function LandmarkLabel({
-  point,
-  gateNumber,
-}: NumberMarkerProps): ReactElement {
+interface LandmarkLabelProps {
+  doorway: Doorway;
+}
+
+export function LandmarkLabel({doorway}: LandmarkLabelProps): ReactElement {
+  const {x, y} = getPolarPoint(LANDMARK_RADIUS, getDialAngleDeg(doorway));
   return (
     <Text
-      x={point.x}
-      y={point.y + 6}
+      x={x}
+      y={y + 6}
       textAnchor="middle"
       fontFamily={NUMBER_FONT_FAMILIES.regular}
       fontSize={16}
       fill={colors.textSecondary}>
-      {gateNumber}
+      {doorway.gateNumbers[0]}
     </Text>
   );
 }

@@ -9,7 +9,6 @@ import type {Guidance} from '../../model/guidance';
 import type {PermissionStatus} from '../../types/device';
 import {AppText} from '../AppText';
 import {Dial} from './Dial';
-import {DialCentre} from './DialCentre';
 
 interface GuidanceSummaryProps {
   gate: Gate;
@@ -56,13 +55,7 @@ export function GuidanceSummary({
           {instruction}
         </AppText>
       )}
-      <View
-        style={[styles.dial, state === 'positionUnknown' && styles.emptyDial]}>
-        <View style={StyleSheet.absoluteFill}>
-          <Dial gate={gate} guidance={guidance} />
-        </View>
-        <DialCentre guidance={guidance} />
-      </View>
+      <Dial gate={gate} guidance={guidance} />
       {isNearKaaba && (
         <AppText variant="caption" color="textSecondary" isCentered>
           {t('guidance.onceOutside')}
@@ -89,11 +82,4 @@ export function GuidanceSummary({
 
 const styles = StyleSheet.create({
   summary: {flexGrow: 1, gap: 2},
-  dial: {
-    flexGrow: 1,
-    minHeight: 232,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  emptyDial: {minHeight: 150},
 });

@@ -36,6 +36,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    // The button's touch target already pads the foot of the card.
+    marginBottom: -12,
     borderTopWidth: 1,
     borderColor: colors.border,
   },

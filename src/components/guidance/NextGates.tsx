@@ -37,7 +37,7 @@ export function NextGateButtons({doorways}: NextGatesProps): ReactElement {
   const {t} = useTranslation();
   const setManualPosition = useSetManualPosition();
   return (
-    <View>
+    <View style={styles.column}>
       <View style={styles.row}>
         {doorways.map(doorway => (
           <Touchable
@@ -59,6 +59,7 @@ export function NextGateButtons({doorways}: NextGatesProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  column: {gap: spacing.xs},
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,4 +1,5 @@
-import type {ReactElement, ReactNode} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useRef, type ReactElement, type ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import HillsImage from '../../assets/images/hills.svg';
@@ -29,10 +30,19 @@ export function IllustratedScreen({
 }: IllustratedScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const mirrorStyle = useMirrorStyle();
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  // On a small screen, a return to the tab must show its first card.
+  useFocusEffect(
+    useCallback(() => {
+      scrollViewRef.current?.scrollTo({y: 0, animated: false});
+    }, []),
+  );
 
   return (
     <View style={[styles.screen, {paddingTop: insets.top}]}>
       <ScrollView
+        ref={scrollViewRef}
         bounces={false}
         style={styles.scrollView}
         contentContainerStyle={styles.scrollContent}>

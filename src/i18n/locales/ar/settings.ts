@@ -5,7 +5,6 @@ export const settings: Translation<typeof english, 'ar'> = {
   language: 'اللغة',
   languageRestart:
     'يُعاد تشغيل التطبيق إذا تغيّر اتجاه الكتابة، ويبقى بابك محفوظًا.',
-  attribution: '\u2066© OpenStreetMap contributors\u2069',
   datasetVersion: 'بيانات الأبواب {{version}}، برخصة ODbL',
   limits: {
     title: 'ما لا يعرفه هذا التطبيق',

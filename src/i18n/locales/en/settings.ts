@@ -2,7 +2,6 @@ export const settings = {
   language: 'Language',
   languageRestart:
     'The app restarts when the writing direction changes. Your saved gate stays.',
-  attribution: '© OpenStreetMap contributors',
   datasetVersion: 'Gate data {{version}}, ODbL licence',
   limits: {
     title: "What this app doesn't know",

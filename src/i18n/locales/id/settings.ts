@@ -5,7 +5,6 @@ export const settings: Translation<typeof english, 'id'> = {
   language: 'Bahasa',
   languageRestart:
     'Aplikasi dimulai ulang saat arah tulisan berubah. Pintu Anda tetap tersimpan.',
-  attribution: '© OpenStreetMap contributors',
   datasetVersion: 'Data pintu {{version}}, lisensi ODbL',
   limits: {
     title: 'Yang tidak diketahui aplikasi ini',

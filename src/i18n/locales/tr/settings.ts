@@ -5,7 +5,6 @@ export const settings: Translation<typeof english, 'tr'> = {
   language: 'Dil',
   languageRestart:
     'Yazı yönü değişince uygulama yeniden başlar. Kayıtlı kapınız korunur.',
-  attribution: '© OpenStreetMap contributors',
   datasetVersion: 'Kapı verileri {{version}}, ODbL lisansı',
   limits: {
     title: 'Bu uygulamanın bilmedikleri',

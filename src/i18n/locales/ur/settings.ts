@@ -5,7 +5,6 @@ export const settings: Translation<typeof english, 'ur'> = {
   language: 'زبان',
   languageRestart:
     'لکھائی کی سمت بدلنے پر ایپ دوبارہ کھلتی ہے۔ آپ کا گیٹ محفوظ رہتا ہے۔',
-  attribution: '\u2066© OpenStreetMap contributors\u2069',
   datasetVersion: 'گیٹوں کا ڈیٹا {{version}}، لائسنس ODbL',
   limits: {
     title: 'یہ ایپ کیا نہیں جانتی',
