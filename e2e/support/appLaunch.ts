@@ -18,7 +18,15 @@ export async function launchApp(
   if (link !== undefined) {
     url.searchParams.set('link', link);
   }
-  await page.goto(url.href);
+  const [bundleResponse] = await Promise.all([
+    page.waitForResponse(/main\.bundle/),
+    page.goto(url.href),
+  ]);
+  if (bundleResponse.status() >= 400) {
+    throw new Error(
+      `Bundle failed: status=${bundleResponse.status()}. See the preview's terminal.`,
+    );
+  }
   await waitForLaunch(page);
 }
 

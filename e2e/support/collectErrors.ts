@@ -5,7 +5,7 @@ const CLIENT_ERROR_PATTERN =
   /^Failed to load resource: the server responded with a status of 4/;
 
 export interface CollectedErrors {
-  /** Console errors, uncaught exceptions and requests to other hosts. */
+  /** Console errors, uncaught exceptions and failed requests. */
   consoleErrors: string[];
   /** The API's 4xx responses, which the app is expected to handle. */
   apiRefusals: string[];

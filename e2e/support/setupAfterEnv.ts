@@ -1,4 +1,3 @@
-import {afterAll} from '@jest/globals';
 import {closeAllPhones} from './openPhone';
 
 afterAll(closeAllPhones);

@@ -12,7 +12,7 @@ export function AppControls({
   getControls,
   restartApp,
 }: PhoneProps): ReactElement {
-  const [link, setLink] = useState('gatefinder://');
+  const [link, setLink] = useState('gatefinder://gate/makkah/62');
 
   function reinstallApp(): void {
     getControls()?.scheduleReinstall();

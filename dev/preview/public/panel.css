@@ -35,26 +35,30 @@ iframe.selected {
 
 aside {
   flex: 1 1 300px;
-  max-width: 660px;
-  columns: 300px;
+  max-width: 740px;
+  max-height: max(100vh - 32px, 588px);
+  overflow-y: auto;
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(280px, 1fr));
+  gap: 12px;
 }
 
 h1 {
-  column-span: all;
-  margin: 0 0 12px;
+  grid-column: 1 / -1;
+  margin: 0;
   font-size: 18px;
 }
 
 fieldset {
   display: flex;
   flex-wrap: wrap;
+  align-content: flex-start;
   gap: 8px;
   min-width: 0;
-  margin: 0 0 12px;
+  margin: 0;
   padding: 8px 12px 12px;
   border: 1px solid #4b5563;
   border-radius: 8px;
-  break-inside: avoid;
 }
 
 legend {

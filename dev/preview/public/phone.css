@@ -94,6 +94,11 @@ body > div[style*='safe-area-inset-top'] {
   font: inherit;
 }
 
+.system-surface strong {
+  display: block;
+  font-family: IBMPlexSansArabic-SemiBold, system-ui, sans-serif;
+}
+
 .system-surface button {
   background: #dde0e5;
   cursor: pointer;
@@ -116,10 +121,6 @@ body > div[style*='safe-area-inset-top'] {
 .system-banner button {
   background: none;
   text-align: start;
-}
-
-.system-banner strong {
-  display: block;
 }
 
 .system-sheet {

@@ -2,6 +2,8 @@ const {mergeConfig} = require('@react-native/metro-config');
 const appConfig = require('../../../metro.config');
 
 module.exports = mergeConfig(appConfig, {
+  // Leaves cores for Chromium and the API during a test run.
+  maxWorkers: 2,
   resolver: {
     platforms: ['web'],
     resolverMainFields: ['browser', 'module', 'main'],
