@@ -39,7 +39,6 @@ export function buildReleaseBundle(platform: Platform): ReleaseBundle {
       '--entry-file=index.js',
       '--dev=false',
       '--minify=false',
-      '--reset-cache',
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${sourceMapPath}`,
     ],

@@ -1,4 +1,4 @@
-import {execFileSync} from 'node:child_process';
+import {spawnSync} from 'node:child_process';
 import path from 'node:path';
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
@@ -12,7 +12,7 @@ export function runReactNativeCli(
   args: string[],
   environment: Record<string, string> = {},
 ): string {
-  return execFileSync(
+  const {status, stdout, stderr} = spawnSync(
     process.execPath,
     [require.resolve('react-native/cli.js'), ...args],
     {
@@ -21,4 +21,10 @@ export function runReactNativeCli(
       encoding: 'utf8',
     },
   );
+  if (status !== 0) {
+    throw new Error(
+      `react-native ${args[0]} failed: status=${status}\n${stdout}${stderr}`,
+    );
+  }
+  return stdout;
 }
