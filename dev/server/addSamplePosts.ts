@@ -3,6 +3,7 @@ import {getDoorway} from '@gate-finder/common/gates';
 import type {AppContext} from '../../server/src/context';
 import {listFoundItems} from '../../server/src/found/readQueries';
 import {createFoundItem} from '../../server/src/found/service';
+import {computeSha256} from '../../server/src/hash';
 import {encodePhoto} from '../../server/src/photos/encodePhoto';
 import {savePhoto} from '../../server/src/photos/service';
 import {signInUser} from '../../server/src/users/service';
@@ -81,7 +82,7 @@ export async function addSamplePosts(context: AppContext): Promise<void> {
   });
   const {items} = await listFoundItems(
     context.pool,
-    user.id,
+    computeSha256(user.token),
     {owner: 'me', limit: 1},
     now,
   );

@@ -3,7 +3,7 @@ import {createServer} from 'node:net';
 import {createTestDatabase} from '../../dev/server/createTestDatabase';
 import {startDevServer} from '../../dev/server/startDevServer';
 import {signIn} from './support/apiClient';
-import {createTestStorage} from './support/testStorage';
+import {createTestStorage} from '../../dev/server/createTestStorage';
 
 let storage;
 let options;

@@ -14,7 +14,7 @@ import {
   terminateServerConnections,
 } from './support/databaseFaults';
 import {createImage} from './support/images';
-import {createTestStorage} from './support/testStorage';
+import {createTestStorage} from '../../dev/server/createTestStorage';
 import {waitUntil} from './support/waitUntil';
 
 const FINDER_COUNT = 8;

@@ -10,7 +10,7 @@ import {
   setConnectionsAllowed,
   terminateServerConnections,
 } from './support/databaseFaults';
-import {createTestStorage} from './support/testStorage';
+import {createTestStorage} from '../../dev/server/createTestStorage';
 import {waitUntil} from './support/waitUntil';
 
 let storage;

@@ -7,7 +7,7 @@ import {createContext} from '../../src/context';
 import {createApp} from '../../src/createApp';
 import {runMigrations} from '../../src/database/migrations';
 import {createClient, signIn} from './apiClient';
-import {createTestStorage} from './testStorage';
+import {createTestStorage} from '../../../dev/server/createTestStorage';
 
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 24 * 60 * MINUTE_MS;

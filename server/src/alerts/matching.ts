@@ -1,5 +1,6 @@
 import type {Pool, PoolClient} from 'pg';
 import {runTransaction} from '../database/pool';
+import {queryRows} from '../database/query';
 import {getNearbyDoorwayIds} from '../doorways';
 import {getExpiryCutoff, type Clock} from '../time';
 
@@ -31,6 +32,20 @@ export function runMatchingTransaction<Result>(
   });
 }
 
+/** The scoring: a FROM clause of each matching `found` and `lost`, with `points`. */
+export function getMatchesSql(isNearbySql: string): string {
+  return `found_items found
+    JOIN lost_items lost USING (mosque_id, category)
+    JOIN LATERAL (
+      SELECT ${CATEGORY_POINTS}
+        + CASE WHEN found.colour = lost.colour THEN ${COLOUR_POINTS} ELSE 0 END
+        + CASE WHEN ${isNearbySql} THEN ${NEARBY_DOORWAY_POINTS} ELSE 0 END AS points
+    ) score ON points >= ${MIN_ALERT_POINTS}
+      AND found.status = 'waiting' AND lost.status = 'open'
+      AND found.created_at > lost.lost_at
+      AND found.owner_id <> lost.owner_id`;
+}
+
 /**
  * Makes the alerts of one item equal to its current matches: inserts new ones,
  * rescores changed ones and deletes those that ended. `client` comes from
@@ -45,29 +60,23 @@ export async function syncAlerts(
   const now = clock.now();
   // $2 always holds the item's own doorway, so the test of both doorways
   // against it serves either item type.
-  await client.query(
-    `WITH candidates AS (
-       SELECT found.id AS found_item_id, lost.id AS lost_item_id,
-         ${CATEGORY_POINTS}
-         + CASE WHEN found.colour = lost.colour THEN ${COLOUR_POINTS} ELSE 0 END
-         + CASE WHEN found.doorway_id = ANY($2) AND lost.doorway_id = ANY($2)
-             THEN ${NEARBY_DOORWAY_POINTS} ELSE 0 END AS points
-       FROM found_items found
-       JOIN lost_items lost USING (mosque_id, category)
-       WHERE ${itemType}.id = $1
-         AND found.status = 'waiting' AND found.created_at > $4
-         AND lost.status = 'open' AND lost.closes_at > $3
-         AND found.created_at > lost.lost_at
-         AND found.owner_id <> lost.owner_id
-     ), matches AS (
-       SELECT * FROM candidates WHERE points >= ${MIN_ALERT_POINTS}
+  const isNearbySql =
+    'found.doorway_id = ANY($2) AND lost.doorway_id = ANY($2)';
+  await queryRows(
+    client,
+    `WITH matches AS (
+       SELECT found.id AS found_item_id, lost.id AS lost_item_id, points,
+         found.owner_id AS finder_id, found.created_at AS found_at
+       FROM ${getMatchesSql(isNearbySql)}
+       WHERE ${itemType}.id = $1 AND lost.closes_at > $3 AND found.created_at > $4
      ), withdrawn AS (
        DELETE FROM alerts
        WHERE ${itemType}_item_id = $1 AND (found_item_id, lost_item_id)
          NOT IN (SELECT found_item_id, lost_item_id FROM matches)
      )
-     INSERT INTO alerts (found_item_id, lost_item_id, points, created_at)
-     SELECT found_item_id, lost_item_id, points, $3 FROM matches
+     INSERT INTO alerts
+       (found_item_id, lost_item_id, points, finder_id, found_at, created_at)
+     SELECT matches.*, $3 FROM matches
      ON CONFLICT (found_item_id, lost_item_id) DO UPDATE
        SET points = excluded.points WHERE alerts.points <> excluded.points`,
     [item.id, getNearbyDoorwayIds(item.doorwayId), now, getExpiryCutoff(now)],

@@ -5,51 +5,62 @@ import type {
 } from '@gate-finder/common/api';
 import type {z} from 'zod';
 import {addParameter, queryRows, type Queryable} from '../database/query';
-import {FOUND_ITEM_COLUMNS, IS_VISIBLE_TO_CALLER} from '../found/readQueries';
+import {FOUND_ITEM_COLUMNS, IS_ALERT_VISIBLE} from '../found/sqlFragments';
 import {createPage, decodeCursor} from '../http/pagination';
 import {getExpiryCutoff} from '../time';
+import {queryAsCaller} from '../users/authentication';
 
-/** $1 is the caller's id, $2 the expiry cutoff and $3 the current time. */
-const SELECT_CALLER_ALERTS = `
-  SELECT alert.id, alert.lost_item_id AS "lostItemId",
-    alert.found_item_id AS "foundItemId", alert.points / 100::float8 AS score,
-    alert.seen, to_iso_string(alert.created_at) AS "createdAt",
-    (SELECT to_json(item) FROM (SELECT ${FOUND_ITEM_COLUMNS}) item) AS "foundItem"
-  FROM lost_items lost
-  JOIN alerts alert ON alert.lost_item_id = lost.id
-  JOIN found_items found ON found.id = alert.found_item_id
-  WHERE lost.owner_id = $1 AND lost.closes_at > $3 AND ${IS_VISIBLE_TO_CALLER}`;
+const ALERT_COLUMNS = `
+  alert.id, alert.lost_item_id AS "lostItemId",
+  alert.found_item_id AS "foundItemId", alert.points / 100::float8 AS score,
+  alert.seen, to_iso_string(alert.created_at) AS "createdAt",
+  (SELECT to_json(item) FROM (
+    SELECT ${FOUND_ITEM_COLUMNS} FROM found_items found
+    WHERE found.id = alert.found_item_id
+  ) item) AS "foundItem"`;
+
+const NEWEST_FIRST = ['alert.created_at', 'alert.id'];
+const BEST_FIRST = ['alert.points', 'alert.found_at', 'alert.found_item_id'];
 
 export async function listAlerts(
   database: Queryable,
-  userId: string,
-  query: z.output<typeof alertsQuerySchema>,
+  tokenHash: Buffer,
+  {lostItemId, since, cursor, limit}: z.output<typeof alertsQuerySchema>,
   now: Date,
 ): Promise<Page<MatchAlert>> {
-  const {lostItemId, since, limit} = query;
-  const values = [userId, getExpiryCutoff(now), now, limit + 1];
-  const sortColumns = lostItemId
-    ? ['alert.points', 'found.created_at', 'found.id']
-    : ['alert.created_at', 'alert.id'];
-
-  let text = SELECT_CALLER_ALERTS;
+  const values = [tokenHash, getExpiryCutoff(now), now, limit + 1];
+  const sortColumns = lostItemId ? BEST_FIRST : NEWEST_FIRST;
+  const conditions = ['alert.lost_item_id = lost.id', IS_ALERT_VISIBLE];
   if (lostItemId) {
-    text += ` AND lost.id = ${addParameter(values, lostItemId)}`;
+    conditions.push(`lost.id = ${addParameter(values, lostItemId)}`);
   }
   if (since) {
-    text += ` AND alert.created_at >= ${addParameter(values, new Date(since))}`;
+    conditions.push(
+      `alert.created_at >= ${addParameter(values, new Date(since))}`,
+    );
   }
-  if (query.cursor) {
-    const {score, createdAt, id} = decodeCursor(query.cursor);
+  if (cursor) {
+    const {score, createdAt, id} = decodeCursor(cursor);
     const sortValues = lostItemId
       ? [Math.round(score * 100), createdAt, id]
       : [createdAt, id];
     const placeholders = sortValues.map(value => addParameter(values, value));
-    text += ` AND (${sortColumns.join()}) < (${placeholders.join()})`;
+    conditions.push(`(${sortColumns.join()}) < (${placeholders.join()})`);
   }
-  text += ` ORDER BY ${sortColumns.map(column => `${column} DESC`).join()} LIMIT $4`;
 
-  const rows = await queryRows<MatchAlert>(database, text, values);
+  // Takes one page from each open lost item, and then merges those pages.
+  const sortOrder = sortColumns.map(column => `${column} DESC`).join();
+  const rows = await queryAsCaller<MatchAlert>(
+    database,
+    `SELECT ${ALERT_COLUMNS} FROM lost_items lost
+     CROSS JOIN LATERAL (
+       SELECT * FROM alerts alert WHERE ${conditions.join(' AND ')}
+       ORDER BY ${sortOrder} LIMIT $4
+     ) alert
+     WHERE lost.owner_id = caller.id AND lost.closes_at > $3
+     ORDER BY ${sortOrder} LIMIT $4`,
+    values,
+  );
   return createPage(rows, limit, alert =>
     lostItemId ? {...alert.foundItem, score: alert.score} : alert,
   );
@@ -63,7 +74,11 @@ export async function findAlert(
 ): Promise<MatchAlert | undefined> {
   const [alert] = await queryRows<MatchAlert>(
     database,
-    `${SELECT_CALLER_ALERTS} AND alert.id = $4`,
+    `SELECT ${ALERT_COLUMNS} FROM alerts alert
+     JOIN lost_items lost ON lost.id = alert.lost_item_id
+     JOIN users caller ON caller.id = lost.owner_id
+     WHERE caller.id = $1 AND lost.closes_at > $3 AND alert.id = $4
+       AND ${IS_ALERT_VISIBLE}`,
     [userId, getExpiryCutoff(now), now, id],
   );
   return alert;

@@ -4,7 +4,7 @@ import type {AppContext} from '../context';
 import {createNotFoundError} from '../http/ApiError';
 import {parseIdParameter, parseInput} from '../http/parseInput';
 import {getLostItem} from '../lost/service';
-import {authenticateUser, authorizeWrite} from '../users/authentication';
+import {authorizeWrite, getTokenHash} from '../users/authentication';
 import {runMatchingTransaction} from './matching';
 import {
   findAlert,
@@ -20,10 +20,10 @@ export function addAlertRoutes(app: Express, context: AppContext): void {
   const {pool, clock} = context;
 
   app.get('/alerts', async (request, response) => {
-    const userId = await authenticateUser(context, request);
+    const tokenHash = getTokenHash(request);
     const query = parseInput(alertsQuerySchema, request.query);
     const now = clock.now();
-    const page = await listAlerts(pool, userId, query, now);
+    const page = await listAlerts(pool, tokenHash, query, now);
     const nextSince = new Date(now.getTime() - POLL_OVERLAP_MS).toISOString();
     response.json({...page, nextSince});
   });

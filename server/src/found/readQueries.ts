@@ -7,34 +7,20 @@ import type {z} from 'zod';
 import {addParameter, queryRows, type Queryable} from '../database/query';
 import {createPage, decodeCursor} from '../http/pagination';
 import {getExpiryCutoff} from '../time';
-
-// In these fragments `found` is the found_items row, $1 is the caller's id and
-// $2 is the expiry cutoff.
-export const FOUND_ITEM_COLUMNS = `
-  found.id, found.mosque_id AS "mosqueId", found.doorway_id AS "doorwayId",
-  found.category, found.colour, found.note, found.photo_id AS "photoId",
-  CASE WHEN found.status = 'deleted' OR found.created_at <= $2
-    THEN 'removed' ELSE found.status END AS status,
-  to_iso_string(found.created_at) AS "createdAt",
-  found.owner_id = $1 AS "isOwn"`;
-
-/** Unexpired, not reported by the caller, and not by a poster they blocked. */
-export const IS_VISIBLE_TO_CALLER = `
-  found.created_at > $2
-  AND found.id NOT IN (SELECT found_item_id FROM reports WHERE reporter_id = $1)
-  AND found.owner_id NOT IN (SELECT blocked_id FROM blocks WHERE blocker_id = $1)`;
+import {queryAsCaller} from '../users/authentication';
+import {FOUND_ITEM_COLUMNS, IS_FOUND_ITEM_VISIBLE} from './sqlFragments';
 
 export async function listFoundItems(
   database: Queryable,
-  userId: string,
+  tokenHash: Buffer,
   query: z.output<typeof foundItemsQuerySchema>,
   now: Date,
 ): Promise<FoundItemPage> {
-  const values = [userId, getExpiryCutoff(now), query.limit + 1];
+  const values = [tokenHash, getExpiryCutoff(now), query.limit + 1];
   const conditions =
     query.owner === 'me'
-      ? ['found.owner_id = $1', "found.status <> 'deleted'"]
-      : ["found.status = 'waiting'", IS_VISIBLE_TO_CALLER];
+      ? ['found.owner_id = caller.id', "found.status <> 'deleted'"]
+      : ["found.status = 'waiting'", IS_FOUND_ITEM_VISIBLE];
   if (query.mosqueId) {
     conditions.push(`mosque_id = ${addParameter(values, query.mosqueId)}`);
   }
@@ -51,7 +37,7 @@ export async function listFoundItems(
     conditions.push(`(created_at, id) < (${createdAt}, ${id})`);
   }
 
-  const rows = await queryRows<FoundItem>(
+  const rows = await queryAsCaller<FoundItem>(
     database,
     `SELECT ${FOUND_ITEM_COLUMNS} FROM found_items found
      WHERE ${conditions.join(' AND ')}
@@ -70,9 +56,9 @@ export async function findVisibleFoundItem(
 ): Promise<FoundItem | undefined> {
   const [item] = await queryRows<FoundItem>(
     database,
-    `SELECT ${FOUND_ITEM_COLUMNS} FROM found_items found
-     WHERE id = $3 AND status <> 'deleted'
-       AND (owner_id = $1 OR (status <> 'removed' AND ${IS_VISIBLE_TO_CALLER}))`,
+    `SELECT ${FOUND_ITEM_COLUMNS} FROM found_items found, users caller
+     WHERE caller.id = $1 AND found.id = $3 AND status <> 'deleted'
+       AND (owner_id = $1 OR (status <> 'removed' AND ${IS_FOUND_ITEM_VISIBLE}))`,
     [userId, getExpiryCutoff(now), id],
   );
   return item;
@@ -88,7 +74,8 @@ export async function lockOwnFoundItem(
   const [row] = await queryRows<FoundItem & {isDeleted: boolean}>(
     database,
     `SELECT ${FOUND_ITEM_COLUMNS}, status = 'deleted' AS "isDeleted"
-     FROM found_items found WHERE id = $3 AND owner_id = $1 FOR NO KEY UPDATE`,
+     FROM found_items found JOIN users caller ON caller.id = found.owner_id
+     WHERE caller.id = $1 AND found.id = $3 FOR NO KEY UPDATE OF found`,
     [userId, getExpiryCutoff(now), id],
   );
   if (!row) {

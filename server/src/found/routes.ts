@@ -12,6 +12,7 @@ import {
   authenticateUser,
   authorizePublicWrite,
   authorizeWrite,
+  getTokenHash,
 } from '../users/authentication';
 import {findVisibleFoundItem, listFoundItems} from './readQueries';
 import {createFoundItem, deleteFoundItem, updateFoundItem} from './service';
@@ -20,12 +21,12 @@ export function addFoundItemRoutes(app: Express, context: AppContext): void {
   const {pool, clock} = context;
 
   app.get('/found', async (request, response) => {
-    const userId = await authenticateUser(context, request);
+    const tokenHash = getTokenHash(request);
     const query = parseInput(foundItemsQuerySchema, request.query);
     if (query.doorwayId) {
       query.doorwayId = resolveDoorwayId(query.doorwayId, query.mosqueId);
     }
-    response.json(await listFoundItems(pool, userId, query, clock.now()));
+    response.json(await listFoundItems(pool, tokenHash, query, clock.now()));
   });
 
   app.get('/found/:id', async (request, response) => {

@@ -5,27 +5,27 @@ import type {
 } from '@gate-finder/common/api';
 import type {z} from 'zod';
 import {queryRows, type Queryable} from '../database/query';
-import {IS_VISIBLE_TO_CALLER} from '../found/readQueries';
+import {IS_ALERT_VISIBLE} from '../found/sqlFragments';
 import {createPage, decodeCursor} from '../http/pagination';
 import {getExpiryCutoff} from '../time';
 
 /** $1 is the caller's id, $2 the found items' expiry cutoff and $3 the current time. */
 const SELECT_CALLER_LOST_ITEMS = `
-  SELECT id, mosque_id AS "mosqueId", doorway_id AS "doorwayId", category,
+  SELECT lost.id, mosque_id AS "mosqueId", doorway_id AS "doorwayId", category,
     colour, description, to_iso_string(lost_at) AS "lostAt",
     CASE WHEN status = 'deleted' OR (status = 'open' AND closes_at <= $3)
       THEN 'closed' ELSE status END AS status,
-    to_iso_string(created_at) AS "createdAt", counts.*
+    to_iso_string(lost.created_at) AS "createdAt", counts.*
   FROM lost_items lost
+  JOIN users caller ON caller.id = lost.owner_id
   CROSS JOIN LATERAL (
     SELECT count(*)::int AS "matchCount",
       count(*) FILTER (WHERE NOT alert.seen)::int AS "unseenMatchCount"
     FROM alerts alert
-    JOIN found_items found ON found.id = alert.found_item_id
     WHERE alert.lost_item_id = lost.id AND lost.closes_at > $3
-      AND ${IS_VISIBLE_TO_CALLER}
+      AND ${IS_ALERT_VISIBLE}
   ) counts
-  WHERE owner_id = $1`;
+  WHERE caller.id = $1`;
 
 export async function listLostItems(
   database: Queryable,
@@ -37,8 +37,8 @@ export async function listLostItems(
   const rows = await queryRows<LostItem>(
     database,
     `${SELECT_CALLER_LOST_ITEMS} AND status <> 'deleted'
-       AND ($4::timestamptz IS NULL OR (created_at, id) < ($4, $5))
-     ORDER BY created_at DESC, id DESC LIMIT $6`,
+       AND ($4::timestamptz IS NULL OR (lost.created_at, lost.id) < ($4, $5))
+     ORDER BY lost.created_at DESC, lost.id DESC LIMIT $6`,
     [
       userId,
       getExpiryCutoff(now),
@@ -60,7 +60,7 @@ export async function findLostItem(
 ): Promise<LostItem | undefined> {
   const [item] = await queryRows<LostItem>(
     database,
-    `${SELECT_CALLER_LOST_ITEMS} AND id = $4 AND ($5 OR status <> 'deleted')`,
+    `${SELECT_CALLER_LOST_ITEMS} AND lost.id = $4 AND ($5 OR status <> 'deleted')`,
     [userId, getExpiryCutoff(now), now, id, includeDeleted],
   );
   return item;

@@ -1,26 +1,58 @@
 import type {Request} from 'express';
 import type {AppContext} from '../context';
+import {queryRows, type Queryable} from '../database/query';
 import {computeSha256} from '../hash';
 import {ApiError} from '../http/ApiError';
 import {enforceRateLimit} from '../http/rateLimits';
 import {findUserId, isUserBanned} from './queries';
+
+function createUnauthorizedError(): ApiError {
+  return new ApiError(
+    'unauthorized',
+    'The bearer token is missing or unknown',
+    {'WWW-Authenticate': 'Bearer'},
+  );
+}
+
+export function getTokenHash(request: Request): Buffer {
+  const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+  if (!token) {
+    throw createUnauthorizedError();
+  }
+  return computeSha256(token);
+}
 
 /** Returns the id of the user whose bearer token the request carries. */
 export async function authenticateUser(
   context: AppContext,
   request: Request,
 ): Promise<string> {
-  const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
-  const userId =
-    token && (await findUserId(context.pool, computeSha256(token)));
+  const userId = await findUserId(context.pool, getTokenHash(request));
   if (!userId) {
-    throw new ApiError(
-      'unauthorized',
-      'The bearer token is missing or unknown',
-      {'WWW-Authenticate': 'Bearer'},
-    );
+    throw createUnauthorizedError();
   }
   return userId;
+}
+
+/**
+ * Authenticates and runs a SELECT in one round trip, for the two busiest
+ * routes. $1 is the token's hash, and `text` refers to its user as `caller`.
+ */
+export async function queryAsCaller<Row>(
+  database: Queryable,
+  text: string,
+  values: unknown[],
+): Promise<Row[]> {
+  const [result] = await queryRows<{rows: Row[] | null}>(
+    database,
+    `SELECT (SELECT json_agg(result) FROM (${text}) result) AS rows
+     FROM users caller WHERE token_hash = $1`,
+    values,
+  );
+  if (!result) {
+    throw createUnauthorizedError();
+  }
+  return result.rows ?? [];
 }
 
 /** `authenticateUser`, and counts the request against the user's write limit. */

@@ -1,10 +1,16 @@
 import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
-import {createTestDatabase} from '../../../dev/server/createTestDatabase';
+import {createTestDatabase} from './createTestDatabase';
 
-/** An empty database and a temporary directory. */
-export async function createTestStorage() {
+export interface TestStorage {
+  directory: string;
+  environment: {DATABASE_URL: string; PHOTO_DIRECTORY: string};
+  remove(): Promise<void>;
+}
+
+/** Creates an empty database and a temporary directory for photos and logs. */
+export async function createTestStorage(): Promise<TestStorage> {
   const database = await createTestDatabase();
   const directory = await mkdtemp(path.join(tmpdir(), 'gate-finder-test-'));
   return {
