@@ -1,5 +1,6 @@
 import {getDoorway} from '@gate-finder/common/gates';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import type {ComponentType} from 'react';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import App from '../../App';
 import {
@@ -59,11 +60,15 @@ export async function advanceTime(services: FakeServices, durationMs: number) {
   await advanceTimers(durationMs);
 }
 
-export async function renderApp(services = createTestServices()) {
+export async function renderApp(
+  services = createTestServices(),
+  wrapper?: ComponentType,
+) {
   render(
     <SafeAreaProvider initialMetrics={WINDOW_METRICS}>
       <App services={services} />
     </SafeAreaProvider>,
+    {wrapper},
   );
   await advanceTimers();
   return services;
