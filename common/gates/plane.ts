@@ -1,11 +1,5 @@
 import {METRES_PER_DEGREE, toRadians} from './coordinates';
-import type {Coordinates, Mosque} from './types';
-
-/** Metres east (`x`) and north (`y`) of a mosque's centre. */
-export interface Point {
-  x: number;
-  y: number;
-}
+import type {Coordinates, Mosque, Point} from './types';
 
 function getMetresPerDegreeLng(mosque: Mosque): number {
   return METRES_PER_DEGREE * Math.cos(toRadians(mosque.centreLat));
@@ -38,16 +32,4 @@ export function interpolatePoint(
     x: start.x + (end.x - start.x) * fraction,
     y: start.y + (end.y - start.y) * fraction,
   };
-}
-
-export function projectOntoSegment(
-  point: Point,
-  start: Point,
-  end: Point,
-): Point {
-  const dx = end.x - start.x;
-  const dy = end.y - start.y;
-  const fraction =
-    ((point.x - start.x) * dx + (point.y - start.y) * dy) / (dx * dx + dy * dy);
-  return interpolatePoint(start, end, Math.min(1, Math.max(0, fraction)));
 }

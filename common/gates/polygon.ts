@@ -1,13 +1,15 @@
-import {
-  computeLengthM,
-  interpolatePoint,
-  projectOntoSegment,
-  type Point,
-} from './plane';
+import {computeLengthM, interpolatePoint} from './plane';
+import type {Point, Ring} from './types';
 
-export interface Edge {
+export interface Segment {
   start: Point;
   end: Point;
+}
+
+export interface Edge extends Segment {
+  lengthM: number;
+  /** Clockwise distance from the polygon's first vertex to `start`. */
+  startPosM: number;
 }
 
 /** Edges in clockwise order. */
@@ -31,10 +33,14 @@ function computeSignedArea(edges: Edge[]): number {
 
 /** `vertices` may wind either way, and its last item repeats its first. */
 export function createPolygon(vertices: Point[]): Polygon {
-  const edges = vertices
-    .slice(1)
-    .map((end, index) => ({start: vertices[index], end}))
-    .filter(({start, end}) => computeLengthM(start, end) > 0);
+  const edges: Edge[] = [];
+  vertices.slice(1).forEach((end, index) => {
+    const start = vertices[index];
+    const lengthM = computeLengthM(start, end);
+    if (lengthM > 0) {
+      edges.push({start, end, lengthM, startPosM: computePerimeterM(edges)});
+    }
+  });
   return computeSignedArea(edges) > 0
     ? createPolygon([...vertices].reverse())
     : edges;
@@ -46,10 +52,8 @@ export function getVertices(polygon: Polygon): Point[] {
 }
 
 export function computePerimeterM(polygon: Polygon): number {
-  return polygon.reduce(
-    (sum, {start, end}) => sum + computeLengthM(start, end),
-    0,
-  );
+  const lastEdge = polygon[polygon.length - 1];
+  return lastEdge ? lastEdge.startPosM + lastEdge.lengthM : 0;
 }
 
 export function computeCentroid(polygon: Polygon): Point {
@@ -63,25 +67,35 @@ export function computeCentroid(polygon: Polygon): Point {
   return centroid;
 }
 
+/** The nearest point of `polygon`. Runs for every position fix. */
 export function projectOntoPolygon(
-  point: Point,
+  {x, y}: Point,
   polygon: Polygon,
 ): PolygonProjection {
-  let nearest = {point, offsetM: Infinity, perimeterPosM: 0};
-  let edgeStartPosM = 0;
-  for (const {start, end} of polygon) {
-    const projected = projectOntoSegment(point, start, end);
-    const offsetM = computeLengthM(point, projected);
-    if (offsetM < nearest.offsetM) {
-      const perimeterPosM = edgeStartPosM + computeLengthM(start, projected);
-      nearest = {point: projected, offsetM, perimeterPosM};
+  let nearest = {edge: polygon[0], fraction: 0, squaredOffset: Infinity};
+  for (const edge of polygon) {
+    const {start, end} = edge;
+    const dx = end.x - start.x;
+    const dy = end.y - start.y;
+    const lineFraction =
+      ((x - start.x) * dx + (y - start.y) * dy) / (dx * dx + dy * dy);
+    const fraction = Math.min(1, Math.max(0, lineFraction));
+    const offsetX = start.x + fraction * dx - x;
+    const offsetY = start.y + fraction * dy - y;
+    const squaredOffset = offsetX * offsetX + offsetY * offsetY;
+    if (squaredOffset < nearest.squaredOffset) {
+      nearest = {edge, fraction, squaredOffset};
     }
-    edgeStartPosM += computeLengthM(start, end);
   }
-  return nearest;
+  const {edge, fraction, squaredOffset} = nearest;
+  return {
+    point: interpolatePoint(edge.start, edge.end, fraction),
+    offsetM: Math.sqrt(squaredOffset),
+    perimeterPosM: edge.startPosM + fraction * edge.lengthM,
+  };
 }
 
-/** Even-odd rule, with a ray cast east from `point`. */
+/** Even-odd rule, with a ray cast east from the point. */
 export function isInsidePolygon({x, y}: Point, polygon: Polygon): boolean {
   const crossedEdges = polygon.filter(
     ({start, end}) =>
@@ -91,14 +105,23 @@ export function isInsidePolygon({x, y}: Point, polygon: Polygon): boolean {
   return crossedEdges.length % 2 === 1;
 }
 
-function isLeftOfEdge({x, y}: Point, {start, end}: Edge): boolean {
+/** Outside a building, or inside a fence. */
+export function isOnWalkableSide(
+  point: Point,
+  ring: Ring,
+  outline: Polygon,
+): boolean {
+  return isInsidePolygon(point, outline) === (ring.kind === 'fence');
+}
+
+function isLeftOf({x, y}: Point, {start, end}: Segment): boolean {
   return (end.x - start.x) * (y - start.y) > (end.y - start.y) * (x - start.x);
 }
 
-export function isCrossingPolygon(segment: Edge, polygon: Polygon): boolean {
+export function isCrossingPolygon(segment: Segment, polygon: Polygon): boolean {
   return polygon.some(
     edge =>
-      isLeftOfEdge(edge.start, segment) !== isLeftOfEdge(edge.end, segment) &&
-      isLeftOfEdge(segment.start, edge) !== isLeftOfEdge(segment.end, edge),
+      isLeftOf(edge.start, segment) !== isLeftOf(edge.end, segment) &&
+      isLeftOf(segment.start, edge) !== isLeftOf(segment.end, edge),
   );
 }

@@ -1,17 +1,22 @@
 import {DOORWAYS, RINGS} from './lookup';
 import {createPolygon, type Polygon} from './polygon';
 import routingJson from './routing.json';
-import type {Doorway, Link, RingId, RoutingData} from './types';
+import type {Doorway, Link, RingId, RingShape, RoutingData} from './types';
 
-const {outlines, links, firstLinkIndexes}: RoutingData = routingJson;
+const {shapes, links, firstLinkIndexes}: RoutingData = routingJson;
 
-const outlinesByRingId = Object.fromEntries(
-  RINGS.map(({id}) => [id, createPolygon(outlines[id])]),
+const shapesByRingId = Object.fromEntries(
+  RINGS.map(({id}) => [
+    id,
+    {
+      path: createPolygon(shapes[id].path),
+      obstacle: createPolygon(shapes[id].obstacle),
+    },
+  ]),
 );
 
-/** The ring's wall or fence, in the plane of `toPoint`. */
-export function getRingOutline(ringId: RingId): Polygon {
-  return outlinesByRingId[ringId];
+export function getRingShape(ringId: RingId): RingShape<Polygon> {
+  return shapesByRingId[ringId];
 }
 
 /** The first link of the shortest route; undefined if it stays on one ring. */

@@ -58,10 +58,24 @@ export interface GateDataset {
   doorwayAliases: Record<string, string>;
 }
 
+/** Metres east (`x`) and north (`y`) of a mosque's centre. */
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface RingShape<Outline> {
+  /** The line that people walk along the ring, past its recesses. */
+  path: Outline;
+  /** The wall or fence, moved back a few metres so that it hides no link. */
+  obstacle: Outline;
+}
+
 export interface RoutingData {
   datasetVersion: string;
-  /** By ring id: simplified vertices, in metres from the mosque's centre. */
-  outlines: Record<string, {x: number; y: number}[]>;
+  license: string;
+  /** By ring id. */
+  shapes: Record<string, RingShape<Point[]>>;
   /** Straight walks across open ground, as [from, to] indexes of `doorways`. */
   links: number[][];
   /**

@@ -1,5 +1,6 @@
 import {createHash} from 'node:crypto';
-import type {GateDataset, RoutingData} from '../../common/gates/types';
+import {getVertices} from '../../common/gates/polygon';
+import type {GateDataset, Point, RoutingData} from '../../common/gates/types';
 import {buildRing, type BuiltRing} from './buildRing';
 import {buildRouting} from './buildRouting';
 import {buildDoorwayAliases, type ShippedIds} from './doorwayAliases';
@@ -7,12 +8,20 @@ import {readGateNodes} from './gateNodes';
 import type {Correction, OverpassExport} from './inputs';
 import type {MosqueDefinition} from './mosqueDefinitions';
 import {readOutline} from './outline';
+import {roundPoint} from './ringShape';
 
 const LICENSE = '© OpenStreetMap contributors, ODbL 1.0';
 
 export interface MosqueSource {
   definition: MosqueDefinition;
   overpassExport: OverpassExport;
+}
+
+export interface BuildOutput {
+  dataset: GateDataset;
+  routing: RoutingData;
+  /** Not simplified. The walk benchmark measures guidance against them. */
+  mappedOutlines: Record<string, Point[]>;
 }
 
 function buildRings(
@@ -60,7 +69,7 @@ export function buildDataset(
   sources: MosqueSource[],
   corrections: Correction[],
   shipped: ShippedIds,
-): {dataset: GateDataset; routing: RoutingData} {
+): BuildOutput {
   assertCorrectionsApply(sources, corrections);
   const builtMosques = sources.map(source => ({
     mosque: source.definition.mosque,
@@ -78,6 +87,12 @@ export function buildDataset(
   const version = computeVersion(sources, [content, routing]);
   return {
     dataset: {version, license: LICENSE, ...content},
-    routing: {datasetVersion: version, ...routing},
+    routing: {datasetVersion: version, license: LICENSE, ...routing},
+    mappedOutlines: Object.fromEntries(
+      builtRings.map(({ring, outline}) => [
+        ring.id,
+        getVertices(outline).map(roundPoint),
+      ]),
+    ),
   };
 }

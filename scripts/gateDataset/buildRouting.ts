@@ -1,7 +1,3 @@
-import simplify from 'simplify-js';
-import {roundTo} from '../../common/gates/coordinates';
-import type {Point} from '../../common/gates/plane';
-import {getVertices, type Polygon} from '../../common/gates/polygon';
 import type {
   Doorway,
   Link,
@@ -10,9 +6,8 @@ import type {
   RoutingData,
 } from '../../common/gates/types';
 import type {BuiltRing} from './buildRing';
+import {buildRingShape} from './ringShape';
 import {computeRoutesTo, createRouteGraph} from './routeGraph';
-
-const OUTLINE_TOLERANCE_M = 3;
 
 export interface BuiltMosque {
   mosque: Mosque;
@@ -24,12 +19,6 @@ interface RoutingRow {
   startRingId: RingId;
   /** By the start's `ringIndex`. */
   firstLinks: (Link | undefined)[];
-}
-
-function simplifyOutline(outline: Polygon): Point[] {
-  return simplify(getVertices(outline), OUTLINE_TOLERANCE_M, true).map(
-    ({x, y}) => ({x: roundTo(x, 1), y: roundTo(y, 1)}),
-  );
 }
 
 function computeRoutingRows({mosque, builtRings}: BuiltMosque): RoutingRow[] {
@@ -56,7 +45,7 @@ function computeRoutingRows({mosque, builtRings}: BuiltMosque): RoutingRow[] {
 /** Solves every route in advance, so that the phone only reads a table. */
 export function buildRouting(
   builtMosques: BuiltMosque[],
-): Omit<RoutingData, 'datasetVersion'> {
+): Omit<RoutingData, 'datasetVersion' | 'license'> {
   const builtRings = builtMosques.flatMap(built => built.builtRings);
   const doorways = builtRings.flatMap(builtRing => builtRing.doorways);
   const rows = builtMosques
@@ -74,10 +63,14 @@ export function buildRouting(
       link ? usedLinks.indexOf(link) : null,
     );
   }
+  const shapeEntries = builtMosques.flatMap(built =>
+    built.builtRings.map(builtRing => [
+      builtRing.ring.id,
+      buildRingShape(built.mosque, builtRing),
+    ]),
+  );
   return {
-    outlines: Object.fromEntries(
-      builtRings.map(({ring, outline}) => [ring.id, simplifyOutline(outline)]),
-    ),
+    shapes: Object.fromEntries(shapeEntries),
     links: usedLinks.map(({from, to}) => [
       doorways.indexOf(from),
       doorways.indexOf(to),

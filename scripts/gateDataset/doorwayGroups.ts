@@ -1,5 +1,6 @@
 import type {GateNode} from './gateNodes';
-import {computeLengthM, type Point} from '../../common/gates/plane';
+import {computeLengthM} from '../../common/gates/plane';
+import type {Point} from '../../common/gates/types';
 
 const MAX_NODE_GAP_M = 4;
 

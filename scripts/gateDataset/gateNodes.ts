@@ -1,8 +1,8 @@
-import type {Mosque} from '../../common/gates/types';
+import type {Mosque, Point} from '../../common/gates/types';
 import {toWesternDigits} from '../../common/text';
 import {cleanArabicName, cleanEnglishName} from './gateNames';
 import type {Correction, OsmNode, OverpassExport} from './inputs';
-import {toPoint, type Point} from '../../common/gates/plane';
+import {toPoint} from '../../common/gates/plane';
 
 export interface GateNode {
   osmNodeId: number;

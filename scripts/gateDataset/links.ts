@@ -1,10 +1,17 @@
-import {toPoint, type Point} from '../../common/gates/plane';
+import {toPoint} from '../../common/gates/plane';
 import {
   isCrossingPolygon,
-  isInsidePolygon,
+  isOnWalkableSide,
   projectOntoPolygon,
+  type Polygon,
 } from '../../common/gates/polygon';
-import type {Doorway, Link, Mosque, Ring} from '../../common/gates/types';
+import type {
+  Doorway,
+  Link,
+  Mosque,
+  Point,
+  Ring,
+} from '../../common/gates/types';
 import type {BuiltRing} from './buildRing';
 import {bufferOutline} from './outline';
 
@@ -16,25 +23,38 @@ interface LinkEndpoint {
   point: Point;
 }
 
-/** A doorway mapped on or behind its wall is moved just to the walkable side. */
+/** The outline, moved by `clearanceM` to the side on which people walk. */
+export function computeWalkableBoundary(
+  mosque: Mosque,
+  ring: Ring,
+  outline: Polygon,
+  clearanceM: number = WALL_CLEARANCE_M,
+): Polygon {
+  const radiusM = ring.kind === 'fence' ? -clearanceM : clearanceM;
+  return bufferOutline(mosque, outline, radiusM);
+}
+
+/** Returns `point`, or its projection if it is behind `boundary`. */
+export function moveToWalkableSide(
+  point: Point,
+  ring: Ring,
+  boundary: Polygon,
+): Point {
+  return isOnWalkableSide(point, ring, boundary)
+    ? point
+    : projectOntoPolygon(point, boundary).point;
+}
+
 function createEndpoints(
   mosque: Mosque,
   {ring, doorways, outline}: BuiltRing,
 ): LinkEndpoint[] {
-  const isFence = ring.kind === 'fence';
-  const boundary = bufferOutline(
-    mosque,
-    outline,
-    isFence ? -WALL_CLEARANCE_M : WALL_CLEARANCE_M,
-  );
-  return doorways.map(doorway => {
-    const mappedPoint = toPoint(mosque, doorway);
-    const isWalkable = isInsidePolygon(mappedPoint, boundary) === isFence;
-    const point = isWalkable
-      ? mappedPoint
-      : projectOntoPolygon(mappedPoint, boundary).point;
-    return {doorway, ring, point};
-  });
+  const boundary = computeWalkableBoundary(mosque, ring, outline);
+  return doorways.map(doorway => ({
+    doorway,
+    ring,
+    point: moveToWalkableSide(toPoint(mosque, doorway), ring, boundary),
+  }));
 }
 
 /**

@@ -10,6 +10,10 @@ import {MOSQUE_DEFINITIONS} from './mosqueDefinitions';
 
 const DATASET_PATH = path.join(__dirname, '../../common/gates/dataset.json');
 const ROUTING_PATH = path.join(__dirname, '../../common/gates/routing.json');
+const OUTLINES_PATH = path.join(
+  __dirname,
+  '../../common/gates/mappedOutlines.json',
+);
 
 function readJson(filePath: string): unknown {
   return JSON.parse(readFileSync(filePath, 'utf8'));
@@ -28,13 +32,17 @@ const sources = MOSQUE_IDS.map(mosqueId => {
     overpassExport: overpassExportSchema.parse(readJson(exportPath)),
   };
 });
-const {dataset, routing} = buildDataset(
+const {dataset, routing, mappedOutlines} = buildDataset(
   sources,
   correctionsSchema.parse(corrections),
   readJson(DATASET_PATH) as GateDataset,
 );
 writeFileSync(DATASET_PATH, formatJson(dataset));
 writeFileSync(ROUTING_PATH, formatJson(routing));
+writeFileSync(
+  OUTLINES_PATH,
+  formatJson({license: dataset.license, outlines: mappedOutlines}),
+);
 console.log({
   version: dataset.version,
   doorwayCount: dataset.doorways.length,

@@ -12,15 +12,13 @@ import {
 import type {Position} from '../position';
 import {isNearKaaba, selectKaabaExit} from './kaaba';
 import {computeLegs, createOpenGroundLeg, type Leg, type RingLeg} from './legs';
-import {
-  computeOutlineDistanceM,
-  getMosqueRings,
-  hasLineOfSight,
-} from './outlines';
+import {findWaypointInSight} from './openGround';
+import {computeRingDistanceM, getMosqueRings, hasLineOfSight} from './outlines';
 
 /** The width of the passage between Makkah's two buildings. */
 const NEAR_RING_DISTANCE_M = 30;
 const NEAR_DOORWAY_DISTANCE_M = 50;
+const AT_DOORWAY_DISTANCE_M = 15;
 
 type Fix = Omit<Position, 'timestampMs'>;
 
@@ -32,15 +30,16 @@ export interface Route {
   isOnFirstLeg: boolean;
 }
 
-/** The target's ring if the fix may be near it, else the nearest ring. */
+/** The target's building if the fix may be near it, else the nearest ring. */
 function selectRing(fix: Fix, target: Doorway): Ring {
-  const rings = getMosqueRings(target.mosqueId);
-  const distancesM = rings.map(ring => computeOutlineDistanceM(fix, ring));
   const targetRing = getRing(target.ringId);
-  const isNearTargetRing =
+  const rings = getMosqueRings(target.mosqueId);
+  const distancesM = rings.map(ring => computeRingDistanceM(fix, ring));
+  const isNearTargetBuilding =
+    targetRing.kind === 'building' &&
     distancesM[rings.indexOf(targetRing)] <=
-    NEAR_RING_DISTANCE_M + fix.accuracyM;
-  return isNearTargetRing
+      NEAR_RING_DISTANCE_M + fix.accuracyM;
+  return isNearTargetBuilding
     ? targetRing
     : rings[distancesM.indexOf(Math.min(...distancesM))];
 }
@@ -49,52 +48,48 @@ function findCurrentDoorway(fix: Fix, target: Doorway): Doorway {
   if (target.ringId === 'makkah-expansion' && isNearKaaba(fix)) {
     return selectKaabaExit(target);
   }
+  const ring = selectRing(fix, target);
   const nearestOnTargetRing = findNearestDoorway(
     getRingDoorways(target.ringId),
     fix,
   );
-  if (nearestOnTargetRing.id === target.id && hasLineOfSight(fix, target)) {
-    return target;
+  if (ring.id === target.ringId) {
+    return nearestOnTargetRing;
   }
-  const ring = selectRing(fix, target);
-  return ring.id === target.ringId
-    ? nearestOnTargetRing
+  const isFacingTarget =
+    nearestOnTargetRing.id === target.id && hasLineOfSight(fix, target);
+  return isFacingTarget
+    ? target
     : findNearestDoorway(getRingDoorways(ring.id), fix);
 }
 
-/** Doorways are up to 260 m apart, and one already passed is no place to return to. */
+/** On the target's building the ring formula decides, however far off the fix is. */
+function isCrossingOpenGround(fix: Fix, leg: Leg, target: Doorway): boolean {
+  if (leg.kind === 'openGround') {
+    return computeDistanceM(fix, leg.from) > AT_DOORWAY_DISTANCE_M;
+  }
+  const ring = getRing(leg.ringId);
+  const isTargetBuilding =
+    ring.kind === 'building' && ring.id === target.ringId;
+  return (
+    !isTargetBuilding && computeRingDistanceM(fix, ring) > NEAR_RING_DISTANCE_M
+  );
+}
+
+/** Doorways are up to 260 m apart, so the nearest may be far behind the user. */
 function isPastStart(fix: Fix, leg: RingLeg): boolean {
   const [next] = leg.nextDoorways;
   return (
     computeDistanceM(fix, next) < computeDistanceM(leg.from, next) &&
-    computeOutlineDistanceM(fix, getRing(leg.ringId)) <= NEAR_DOORWAY_DISTANCE_M
+    computeRingDistanceM(fix, getRing(leg.ringId)) <= NEAR_DOORWAY_DISTANCE_M
   );
 }
 
-function isOnOpenGround(fix: Fix, leg: Leg): boolean {
-  if (leg.kind === 'openGround') {
-    return true;
-  }
-  const ring = getRing(leg.ringId);
-  return (
-    ring.kind === 'fence' &&
-    computeOutlineDistanceM(fix, ring) > NEAR_RING_DISTANCE_M
-  );
-}
-
-/** Replaces the first legs with one from the fix to the last leg end in sight. */
-function findShortcut(fix: Fix, legs: Leg[]): Leg[] | null {
-  for (let index = legs.length - 1; index >= 0; index--) {
-    const {to} = legs[index];
-    if (hasLineOfSight(fix, to)) {
-      const line = computeStraightLine(fix, to);
-      return [
-        createOpenGroundLeg(legs[0].from, to, line),
-        ...legs.slice(index + 1),
-      ];
-    }
-  }
-  return null;
+function isOnLeg(fix: Fix, leg: Leg): boolean {
+  const startDistanceM = computeDistanceM(fix, leg.from);
+  return leg.kind === 'openGround'
+    ? startDistanceM <= AT_DOORWAY_DISTANCE_M
+    : startDistanceM <= NEAR_DOORWAY_DISTANCE_M || isPastStart(fix, leg);
 }
 
 /** `fix` must be at the mosque of `target`. */
@@ -104,13 +99,20 @@ export function computeFixRoute(fix: Fix, target: Doorway): Route {
   if (legs.length === 0) {
     return {currentDoorway, legs, isOnFirstLeg: false};
   }
-  const [firstLeg] = legs;
-  const shortcut = isOnOpenGround(fix, firstLeg) && findShortcut(fix, legs);
-  if (shortcut) {
-    return {currentDoorway, legs: shortcut, isOnFirstLeg: true};
+  const waypoint =
+    isCrossingOpenGround(fix, legs[0], target) &&
+    findWaypointInSight(fix, target);
+  if (!waypoint) {
+    return {currentDoorway, legs, isOnFirstLeg: isOnLeg(fix, legs[0])};
   }
-  const isOnFirstLeg =
-    computeDistanceM(fix, currentDoorway) <= NEAR_DOORWAY_DISTANCE_M ||
-    (firstLeg.kind === 'ring' && isPastStart(fix, firstLeg));
-  return {currentDoorway, legs, isOnFirstLeg};
+  const legFromFix = createOpenGroundLeg(
+    currentDoorway,
+    waypoint,
+    computeStraightLine(fix, waypoint),
+  );
+  return {
+    currentDoorway,
+    legs: [legFromFix, ...computeLegs(waypoint, target)],
+    isOnFirstLeg: true,
+  };
 }

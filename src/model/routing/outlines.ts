@@ -1,9 +1,10 @@
 import {
   computeLengthM,
   getMosque,
-  getRingOutline,
+  getRingShape,
   interpolatePoint,
   isCrossingPolygon,
+  isOnWalkableSide,
   projectOntoPolygon,
   RINGS,
   toPoint,
@@ -13,23 +14,23 @@ import {
   type Ring,
 } from '@gate-finder/common/gates';
 
-/** Doorways are mapped up to 11 m behind their wall, and a fix is no better. */
-const LINE_END_TOLERANCE_M = 15;
+/** A doorway or a fix may lie this far inside an obstacle. */
+const LINE_END_TOLERANCE_M = 10;
 
 export function getMosqueRings(mosqueId: MosqueId): Ring[] {
   return RINGS.filter(ring => ring.mosqueId === mosqueId);
 }
 
-/** Distance to the wall or fence of `ring`, from either side. */
-export function computeOutlineDistanceM(
+/** Distance to the line that people walk along `ring`, from either side. */
+export function computeRingDistanceM(
   coordinates: Coordinates,
   ring: Ring,
 ): number {
   const point = toPoint(getMosque(ring.mosqueId), coordinates);
-  return projectOntoPolygon(point, getRingOutline(ring.id)).offsetM;
+  return projectOntoPolygon(point, getRingShape(ring.id).path).offsetM;
 }
 
-/** True if no wall or fence crosses the straight line, except at its very ends. */
+/** True if the straight line stays on open ground, except at its very ends. */
 export function hasLineOfSight(
   coordinates: Coordinates,
   doorway: Doorway,
@@ -41,11 +42,13 @@ export function hasLineOfSight(
     0.5,
     LINE_END_TOLERANCE_M / computeLengthM(from, to),
   );
-  const segment = {
-    start: interpolatePoint(from, to, endFraction),
-    end: interpolatePoint(from, to, 1 - endFraction),
-  };
-  return !getMosqueRings(mosque.id).some(ring =>
-    isCrossingPolygon(segment, getRingOutline(ring.id)),
-  );
+  const start = interpolatePoint(from, to, endFraction);
+  const end = interpolatePoint(from, to, 1 - endFraction);
+  return getMosqueRings(mosque.id).every(ring => {
+    const {obstacle} = getRingShape(ring.id);
+    return (
+      !isCrossingPolygon({start, end}, obstacle) &&
+      isOnWalkableSide(start, ring, obstacle)
+    );
+  });
 }
