@@ -1,6 +1,11 @@
+import {useEntitlementService} from '../contexts/PaidTierProvider';
 import {useStores} from '../contexts/StoresContext';
 import {useObservable} from './useObservable';
 
 export function useIsPro(): boolean {
-  return useObservable(useStores().entitlement).isPro;
+  const {isPro} = useObservable(useStores().entitlement);
+  const unsavedPurchase = useObservable(
+    useEntitlementService().unsavedPurchase,
+  );
+  return isPro || unsavedPurchase !== null;
 }

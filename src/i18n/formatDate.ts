@@ -45,6 +45,8 @@ const WEEKDAY_KEYS = [
   'saturday',
 ] as const;
 
+export const COUNTDOWN_UNITS = ['days', 'hours', 'minutes'] as const;
+
 /** Returns "29 Rajab 1448". */
 export function formatHijriDate(
   t: TFunction,
@@ -120,10 +122,10 @@ export function formatMakkahTimeNote(
   });
 }
 
-/** Returns "31 days, 9 hours, 20 minutes", without the units that are zero. */
+/** Returns "31 days, 9 hours, 20 minutes left", without the units that are zero. */
 export function formatCountdown(t: TFunction, countdown: Countdown): string {
-  return (['days', 'hours', 'minutes'] as const)
-    .filter(unit => countdown[unit] > 0)
+  const duration = COUNTDOWN_UNITS.filter(unit => countdown[unit] > 0)
     .map(unit => t(`calendar.duration.${unit}`, {count: countdown[unit]}))
     .join(t('common.listSeparator'));
+  return t('calendar.remaining', {duration});
 }

@@ -1,5 +1,7 @@
 import {STORE_PLATFORMS} from '@gate-finder/common/api';
 import {z} from 'zod';
+import {lostCardSchema, type LostCard} from '../../model/lostCard';
+import {reminderSchema, type Reminder} from '../../model/reminders';
 import type {StorePurchase} from '../../types/billing';
 import type {StoreDefinition} from './store';
 
@@ -29,4 +31,18 @@ const entitlement: StoreDefinition<Entitlement> = {
   defaultValue: {isPro: false, purchase: null, isVerified: false},
 };
 
-export const paidStoreDefinitions = {entitlement};
+const reminders: StoreDefinition<Reminder[]> = {
+  key: 'reminders',
+  version: 1,
+  schema: z.array(reminderSchema),
+  defaultValue: [],
+};
+
+const lostCard: StoreDefinition<LostCard> = {
+  key: 'lostCard',
+  version: 1,
+  schema: lostCardSchema,
+  defaultValue: {leaderContact: '', hotel: ''},
+};
+
+export const paidStoreDefinitions = {entitlement, reminders, lostCard};
