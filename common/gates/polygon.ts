@@ -67,6 +67,13 @@ export function computeCentroid(polygon: Polygon): Point {
   return centroid;
 }
 
+function clampFraction(value: number): number {
+  if (value < 0) {
+    return 0;
+  }
+  return value > 1 ? 1 : value;
+}
+
 /** The nearest point of `polygon`. Runs for every position fix. */
 export function projectOntoPolygon(
   {x, y}: Point,
@@ -79,7 +86,7 @@ export function projectOntoPolygon(
     const dy = end.y - start.y;
     const lineFraction =
       ((x - start.x) * dx + (y - start.y) * dy) / (dx * dx + dy * dy);
-    const fraction = Math.min(1, Math.max(0, lineFraction));
+    const fraction = clampFraction(lineFraction);
     const offsetX = start.x + fraction * dx - x;
     const offsetY = start.y + fraction * dy - y;
     const squaredOffset = offsetX * offsetX + offsetY * offsetY;

@@ -1,43 +1,19 @@
 import {createHash} from 'node:crypto';
 import {getVertices} from '../../common/gates/polygon';
 import type {GateDataset, Point, RoutingData} from '../../common/gates/types';
-import {buildRing, type BuiltRing} from './buildRing';
+import {buildMosque, type MosqueSource} from './buildMosque';
 import {buildRouting} from './buildRouting';
 import {buildDoorwayAliases, type ShippedIds} from './doorwayAliases';
-import {readGateNodes} from './gateNodes';
-import type {Correction, OverpassExport} from './inputs';
-import type {MosqueDefinition} from './mosqueDefinitions';
-import {readOutline} from './outline';
+import type {Correction} from './inputs';
 import {roundPoint} from './ringShape';
 
 const LICENSE = '© OpenStreetMap contributors, ODbL 1.0';
-
-export interface MosqueSource {
-  definition: MosqueDefinition;
-  overpassExport: OverpassExport;
-}
 
 export interface BuildOutput {
   dataset: GateDataset;
   routing: RoutingData;
   /** Not simplified. The walk benchmark measures guidance against them. */
   mappedOutlines: Record<string, Point[]>;
-}
-
-function buildRings(
-  {definition, overpassExport}: MosqueSource,
-  corrections: Correction[],
-): BuiltRing[] {
-  const {mosque} = definition;
-  const nodes = readGateNodes(mosque, overpassExport, corrections);
-  return definition.rings.map(ring =>
-    buildRing(
-      definition,
-      ring,
-      readOutline(mosque, overpassExport, ring.outlineWayId),
-      nodes,
-    ),
-  );
 }
 
 /** A mapper who redraws a corrected node would otherwise undo its correction. */
@@ -71,10 +47,7 @@ export function buildDataset(
   shipped: ShippedIds,
 ): BuildOutput {
   assertCorrectionsApply(sources, corrections);
-  const builtMosques = sources.map(source => ({
-    mosque: source.definition.mosque,
-    builtRings: buildRings(source, corrections),
-  }));
+  const builtMosques = sources.map(source => buildMosque(source, corrections));
   const builtRings = builtMosques.flatMap(built => built.builtRings);
   const doorways = builtRings.flatMap(builtRing => builtRing.doorways);
   const content = {

@@ -1,4 +1,10 @@
 import {computeBearingDeg, roundTo} from '../../common/gates/coordinates';
+import {toCoordinates} from '../../common/gates/plane';
+import {
+  computeCentroid,
+  computePerimeterM,
+  type Polygon,
+} from '../../common/gates/polygon';
 import type {Doorway, Ring} from '../../common/gates/types';
 import {
   assertUniqueGateNumbers,
@@ -9,17 +15,7 @@ import {formatArabicNumberName, formatEnglishNumberName} from './gateNames';
 import type {GateNode} from './gateNodes';
 import type {MosqueDefinition, RingDefinition} from './mosqueDefinitions';
 import {closeOutline} from './outline';
-import {toCoordinates} from '../../common/gates/plane';
-import {
-  computeCentroid,
-  computePerimeterM,
-  projectOntoPolygon,
-  type Polygon,
-} from '../../common/gates/polygon';
 import {positionGroups} from './ringLayout';
-
-/** Mosque gates lie up to 11 m off their outline, hotel doors over 100 m. */
-const MAX_OUTLINE_OFFSET_M = 25;
 
 export interface BuiltRing {
   ring: Ring;
@@ -50,16 +46,10 @@ function getNames({
 
 export function buildRing(
   {mosque, doorwayIdPrefix, mainGateNumbers}: MosqueDefinition,
-  {id, kind, minGateNumber, maxGateNumber}: RingDefinition,
+  {id, kind}: RingDefinition,
   outline: Polygon,
-  mosqueNodes: GateNode[],
+  ringNodes: GateNode[],
 ): BuiltRing {
-  const ringNodes = mosqueNodes.filter(
-    ({gateNumbers: [gateNumber], point}) =>
-      gateNumber >= minGateNumber &&
-      gateNumber <= maxGateNumber &&
-      projectOntoPolygon(point, outline).offsetM <= MAX_OUTLINE_OFFSET_M,
-  );
   if (ringNodes.length === 0) {
     throw new Error(`no gate nodes on the outline: ringId=${id}`);
   }

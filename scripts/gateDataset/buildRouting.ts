@@ -1,18 +1,12 @@
 import type {
   Doorway,
   Link,
-  Mosque,
   RingId,
   RoutingData,
 } from '../../common/gates/types';
-import type {BuiltRing} from './buildRing';
+import type {BuiltMosque} from './buildMosque';
 import {buildRingShape} from './ringShape';
 import {computeRoutesTo, createRouteGraph} from './routeGraph';
-
-export interface BuiltMosque {
-  mosque: Mosque;
-  builtRings: BuiltRing[];
-}
 
 interface RoutingRow {
   target: Doorway;

@@ -19,7 +19,7 @@ export const MOSQUE_DEFINITIONS: Record<MosqueId, MosqueDefinition> = {
     // The centre is the Kaaba.
     mosque: {
       id: 'makkah',
-      nameKey: 'mosques.makkah',
+      nameKey: 'gates.mosque.makkah',
       centreLat: 21.422517,
       centreLng: 39.826182,
     },
@@ -46,7 +46,7 @@ export const MOSQUE_DEFINITIONS: Record<MosqueId, MosqueDefinition> = {
     // The centre is the building's centroid.
     mosque: {
       id: 'madinah',
-      nameKey: 'mosques.madinah',
+      nameKey: 'gates.mosque.madinah',
       centreLat: 24.468792,
       centreLng: 39.61116,
     },

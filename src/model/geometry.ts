@@ -2,6 +2,7 @@ import {
   computeBearingDeg,
   computeDistanceM,
   MOSQUES,
+  toRadians,
   type Coordinates,
   type Doorway,
   type Mosque,
@@ -50,10 +51,13 @@ export function findNearestDoorway(
   doorways: readonly Doorway[],
   coordinates: Coordinates,
 ): Doorway {
-  const distancesM = doorways.map(doorway =>
-    computeDistanceM(coordinates, doorway),
+  // A flat approximation ranks nearby points correctly, with no trigonometry for each.
+  const lngScale = Math.cos(toRadians(coordinates.lat));
+  const squaredDistances = doorways.map(
+    ({lat, lng}) =>
+      (lat - coordinates.lat) ** 2 + ((lng - coordinates.lng) * lngScale) ** 2,
   );
-  return doorways[distancesM.indexOf(Math.min(...distancesM))];
+  return doorways[squaredDistances.indexOf(Math.min(...squaredDistances))];
 }
 
 export function getMosqueCentre(mosque: Mosque): Coordinates {
