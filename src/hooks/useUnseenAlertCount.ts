@@ -1,3 +1,8 @@
+import {useWatchedItems} from './useWatchedItems';
+
 export function useUnseenAlertCount(): number {
-  return 0;
+  return useWatchedItems().reduce(
+    (count, item) => count + item.unseenMatchCount,
+    0,
+  );
 }

@@ -12,7 +12,11 @@ export function useNotificationNavigation(): void {
   useEffect(
     () =>
       notifications.subscribeToPresses(target => {
-        if (target.type === 'savedGate') {
+        if (target.type === 'foundItem') {
+          navigation.navigate('FoundItem', {id: target.id});
+        } else if (target.type === 'lostItem') {
+          navigation.navigate('Matches', {lostItemId: target.id});
+        } else {
           const gate = savedGates.getValue().find(({id}) => id === target.id);
           if (gate) {
             navigation.navigate('Dial', {gate});

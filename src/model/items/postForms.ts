@@ -25,15 +25,18 @@ const formPhotoSchema = z.object({
 });
 export type FormPhoto = z.infer<typeof formPhotoSchema>;
 
+export const NO_PHOTO: FormPhoto = {status: 'photoRequired', fileName: null};
+export const KEPT_PHOTO: FormPhoto = {status: 'accepted', fileName: null};
+
 export const foundFormSchema = z.object({
   photo: formPhotoSchema.superRefine(({status}, context) => {
     if (status !== 'accepted') {
       context.addIssue(status);
     }
   }),
+  doorwayId: z.string('gateRequired'),
   category: categorySchema,
   colour: colourSchema,
-  doorwayId: z.string('gateRequired'),
   note: noteSchema,
 });
 export type FoundFormValues = z.infer<typeof foundFormSchema>;

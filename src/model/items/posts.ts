@@ -29,11 +29,11 @@ const SENT_STATE: DeliveryState = {
   isPublished: true,
 };
 
-export function createFoundPost(item: FoundItem): FoundPost {
+export function createFoundPost(item: LocalFoundItem): FoundPost {
   return {...SENT_STATE, kind: 'found', item, photoFileName: null};
 }
 
-function createLostPost(item: LostItem): LostPost {
+export function createLostPost(item: LostItem): LostPost {
   return {...SENT_STATE, kind: 'lost', item};
 }
 

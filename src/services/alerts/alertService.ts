@@ -9,8 +9,6 @@ import {startPollSchedule} from './pollSchedule';
 /** No promise rejects: the next poll repeats what failed. */
 export interface AlertService {
   startPolling(): Unsubscribe;
-  /** Joins the poll in flight, if there is one. */
-  runPoll(): Promise<void>;
   /** Loading the list marks every match of the lost item as seen. */
   createMatchList(lostItemId: string): PagedList<MatchAlert>;
   /** Takes effect on the phone at once, offline too. */
@@ -23,6 +21,7 @@ export function createAlertService(
   const {apiClient, services, stores} = dependencies;
   let activePoll: Promise<void> | null = null;
 
+  /** Joins the poll in flight, if there is one. */
   function runPoll(): Promise<void> {
     activePoll ??= pollAlerts(dependencies)
       .catch(() => undefined)
@@ -39,7 +38,6 @@ export function createAlertService(
   }
 
   return {
-    runPoll,
     startPolling: () => startPollSchedule(dependencies, runPoll),
 
     createMatchList: lostItemId =>

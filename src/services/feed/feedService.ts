@@ -8,7 +8,8 @@ import {createPagedList, type PagedList} from './pagedList';
 const MAX_HIDDEN_ITEM_IDS = 500;
 
 export interface FeedService {
-  createFeedList(filter: FeedFilter): PagedList<FoundItem>;
+  /** The list updates the feed cache for as long as `blockCount` is current. */
+  createFeedList(filter: FeedFilter, blockCount: number): PagedList<FoundItem>;
   /** Resolves to null for an item that is gone, and hides it from every list. */
   fetchItem(id: string): Promise<FoundItem | null>;
   reportItem(id: string, reason: ReportReason): Promise<void>;
@@ -33,8 +34,7 @@ export function createFeedService(
   }
 
   return {
-    createFeedList(filter) {
-      const {blockCount} = stores.hiddenItems.getValue();
+    createFeedList(filter, blockCount) {
       return createPagedList({
         clock: services.clock,
         fetchPage: cursor => apiClient.listFoundItems({...filter, cursor}),

@@ -55,7 +55,6 @@ export const items: Translation<typeof english, 'ar'> = {
   },
   list: {
     lastUpdated: 'آخر تحديث: {{time}}',
-    staleMessage: 'لا اتصال بالخادم. قد تكون هذه القائمة قديمة.',
     failedTitle: 'لا اتصال بالخادم',
     failedMessage: 'تحقق من اتصالك بالإنترنت ثم حاول مرة أخرى.',
     loadMore: 'اعرض المزيد',
@@ -64,11 +63,11 @@ export const items: Translation<typeof english, 'ar'> = {
     title: 'غرض عُثر عليه',
     photo: 'صورة: {{title}}',
     posted: 'نُشر {{time}}',
-    heldHere: 'محفوظ هنا',
     askGuard: 'اسأل حارس هذا الباب، واعرض عليه الصورة.',
     guide: 'دلّني على الباب',
     unknownGate: 'هذا الباب ليس في خريطتك بعد. حدّث التطبيق لتراه.',
     returnedMessage: 'أُعيد هذا الغرض إلى صاحبه.',
+    staleMessage: 'لا اتصال بالخادم. ربما تغيّر هذا المنشور.',
     goneTitle: 'هذا المنشور لم يعد متاحًا',
     goneMessage: 'حُذف المنشور، أو مضى عليه أكثر من 14 يومًا.',
   },
@@ -98,7 +97,8 @@ export const items: Translation<typeof english, 'ar'> = {
     submit: 'انشر',
     guardAdvice: 'لا تأخذ الغرض معك. سلّمه إلى حارس الباب.',
     photoLabel: 'الصورة',
-    photoHint: 'صوّر الغرض وحده دون أشخاص. تُفحص الصورة على هذا الهاتف.',
+    photoHint:
+      'صوّر الغرض وحده دون أشخاص. أغلق المحفظة أو الوثيقة، واقلب الهاتف على وجهه.',
     keepPhoto: 'أبقِ الصورة الحالية',
     privacyAdvice:
       'صوّر الغرض مغلقًا أو مقلوبًا، حتى لا يظهر اسم أو رقم أو بطاقة.',
@@ -111,6 +111,7 @@ export const items: Translation<typeof english, 'ar'> = {
     noteHint: 'يراها الجميع. لا تكتب روابط أو أرقام هواتف.',
     lostAdvice:
       'ننبّهك عندما يُنشر غرض بالنوع واللون نفسيهما. يُغلق البحث بعد 30 يومًا، ويمكنك فتحه من جديد.',
+    lostSaved: 'تم الحفظ. تابعه في «منشوراتي».',
     lostAtLabel: 'متى فقدته؟',
     lostAtHint: 'نبحث فيما نُشر بعد هذا الوقت فقط. إن لم تتأكد فاختر وقتًا أبكر.',
     lostAt: {hourAgo: 'قبل ساعة', today: 'اليوم', yesterday: 'أمس'},
@@ -157,9 +158,7 @@ export const items: Translation<typeof english, 'ar'> = {
     emptyTitle: 'لا تطابقات بعد',
     emptyMessage: 'ما زلنا نبحث. اسأل أيضًا في مكتب المفقودات بالمسجد.',
     endedTitle: 'انتهى هذا البحث',
-    notificationsOff: 'الإشعارات متوقفة',
     notificationsOffMessage: 'لن ترى التطابقات الجديدة إلا عند فتح التطبيق.',
-    allowNotifications: 'اسمح بالإشعارات',
   },
   errors: {
     photoRequired: 'أضف صورة للغرض.',

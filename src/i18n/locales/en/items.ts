@@ -52,7 +52,6 @@ export const items = {
   },
   list: {
     lastUpdated: 'Last updated {{time}}',
-    staleMessage: 'No connection to the server. This list may be out of date.',
     failedTitle: 'No connection to the server',
     failedMessage: 'Check your internet connection and try again.',
     loadMore: 'Load more',
@@ -61,11 +60,11 @@ export const items = {
     title: 'Found item',
     photo: 'Photo: {{title}}',
     posted: 'Posted {{time}}',
-    heldHere: 'Held here',
     askGuard: 'Ask the guard at this gate, and show this photo.',
     guide: 'Guide me there',
     unknownGate: 'This gate is not on your map yet. Update the app to see it.',
     returnedMessage: 'This item has been returned to its owner.',
+    staleMessage: 'No connection to the server. This post may have changed.',
     goneTitle: 'This post is no longer available',
     goneMessage: 'It was deleted, or it is more than 14 days old.',
   },
@@ -98,7 +97,7 @@ export const items = {
       'Do not take the item away. Leave it with the guard at the gate.',
     photoLabel: 'Photo',
     photoHint:
-      'The item only, with no people. The photo is checked on this phone.',
+      'The item only, with no people. Show a wallet, phone or document closed or face down.',
     keepPhoto: 'Keep the current photo',
     privacyAdvice:
       'Photograph it closed or face down, so that no name, number or card shows.',
@@ -112,6 +111,7 @@ export const items = {
     noteHint: 'Everyone can read it. No links or phone numbers.',
     lostAdvice:
       'We alert you when an item of this kind and colour is posted. The search closes after 30 days, and you can reopen it.',
+    lostSaved: 'Saved. You can follow it in “My posts”.',
     lostAtLabel: 'When did you lose it?',
     lostAtHint:
       'Only items posted after this time match. If unsure, choose an earlier time.',
@@ -156,10 +156,8 @@ export const items = {
     emptyMessage:
       'We keep looking. Ask at the mosque’s lost property office too.',
     endedTitle: 'This search has ended',
-    notificationsOff: 'Notifications off',
     notificationsOffMessage:
       'You will see new matches only when you open the app.',
-    allowNotifications: 'Allow notifications',
   },
   errors: {
     photoRequired: 'Add a photo of the item.',

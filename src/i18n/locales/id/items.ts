@@ -56,8 +56,6 @@ export const items: Translation<typeof english, 'id'> = {
   },
   list: {
     lastUpdated: 'Terakhir diperbarui {{time}}',
-    staleMessage:
-      'Tidak terhubung ke server. Daftar ini mungkin sudah berubah.',
     failedTitle: 'Tidak terhubung ke server',
     failedMessage: 'Periksa koneksi internet, lalu coba lagi.',
     loadMore: 'Muat lagi',
@@ -66,12 +64,13 @@ export const items: Translation<typeof english, 'id'> = {
     title: 'Barang temuan',
     photo: 'Foto: {{title}}',
     posted: 'Dikirim {{time}}',
-    heldHere: 'Dititipkan di sini',
     askGuard: 'Tanyakan kepada penjaga pintu ini, dan tunjukkan fotonya.',
     guide: 'Pandu saya ke sana',
     unknownGate:
       'Pintu ini belum ada di peta Anda. Perbarui aplikasi untuk melihatnya.',
     returnedMessage: 'Barang ini sudah dikembalikan kepada pemiliknya.',
+    staleMessage:
+      'Tidak terhubung ke server. Kiriman ini mungkin sudah berubah.',
     goneTitle: 'Kiriman ini tidak tersedia lagi',
     goneMessage: 'Kiriman sudah dihapus atau berumur lebih dari 14 hari.',
   },
@@ -102,7 +101,8 @@ export const items: Translation<typeof english, 'id'> = {
     submit: 'Kirim',
     guardAdvice: 'Jangan bawa barangnya. Titipkan kepada penjaga pintu.',
     photoLabel: 'Foto',
-    photoHint: 'Barangnya saja, tanpa orang. Foto diperiksa di ponsel ini.',
+    photoHint:
+      'Barangnya saja, tanpa orang. Dompet, ponsel, dan dokumen harus tertutup atau terbalik.',
     keepPhoto: 'Pakai foto sebelumnya',
     privacyAdvice:
       'Foto dalam keadaan tertutup atau terbalik, agar nama, nomor, dan kartu tidak terlihat.',
@@ -116,6 +116,7 @@ export const items: Translation<typeof english, 'id'> = {
     noteHint: 'Dapat dibaca semua orang. Tanpa tautan atau nomor telepon.',
     lostAdvice:
       'Kami memberi tahu Anda jika ada temuan dengan jenis dan warna ini. Pencarian ditutup setelah 30 hari dan dapat dibuka lagi.',
+    lostSaved: 'Tersimpan. Pantau di “Kiriman saya”.',
     lostAtLabel: 'Kapan hilangnya?',
     lostAtHint:
       'Hanya temuan setelah waktu ini yang dicocokkan. Jika ragu, pilih waktu lebih awal.',
@@ -159,10 +160,8 @@ export const items: Translation<typeof english, 'id'> = {
     emptyMessage:
       'Kami terus mencari. Tanyakan juga ke kantor barang hilang di masjid.',
     endedTitle: 'Pencarian ini sudah berakhir',
-    notificationsOff: 'Notifikasi nonaktif',
     notificationsOffMessage:
       'Kecocokan baru hanya terlihat saat Anda membuka aplikasi.',
-    allowNotifications: 'Izinkan notifikasi',
   },
   errors: {
     photoRequired: 'Tambahkan foto barangnya.',
@@ -191,7 +190,7 @@ export const items: Translation<typeof english, 'id'> = {
     doorwayNotInMosque:
       'Server tidak mengenal pintu ini. Pilih pintu lain di dekatnya.',
     entitlementRequired:
-      'Pemberitahuan barang hilang adalah fitur berbayar. Pulihkan pembelian di Setelan, lalu coba lagi.',
+      'Notifikasi barang hilang adalah fitur berbayar. Pulihkan pembelian di Setelan, lalu coba lagi.',
     receiptUnverifiable:
       'Pembelian tidak dapat diverifikasi. Pulihkan di Setelan, lalu coba lagi.',
     purchasePending:

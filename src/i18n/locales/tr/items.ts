@@ -55,7 +55,6 @@ export const items: Translation<typeof english, 'tr'> = {
   },
   list: {
     lastUpdated: 'Son güncelleme: {{time}}',
-    staleMessage: 'Sunucuyla bağlantı yok. Bu liste eski olabilir.',
     failedTitle: 'Sunucuyla bağlantı yok',
     failedMessage: 'İnterneti kontrol edip tekrar deneyin.',
     loadMore: 'Devamını yükle',
@@ -64,12 +63,12 @@ export const items: Translation<typeof english, 'tr'> = {
     title: 'Bulunan eşya',
     photo: 'Fotoğraf: {{title}}',
     posted: 'İlan: {{time}}',
-    heldHere: 'Eşya burada',
     askGuard: 'Bu kapıdaki görevliye sorun ve fotoğrafı gösterin.',
     guide: 'Yolu göster',
     unknownGate:
       'Bu kapı henüz haritanızda yok. Görmek için uygulamayı güncelleyin.',
     returnedMessage: 'Bu eşya sahibine teslim edildi.',
+    staleMessage: 'Sunucuyla bağlantı yok. Bu ilan değişmiş olabilir.',
     goneTitle: 'Bu ilan artık yayında değil',
     goneMessage: 'Silinmiş ya da üzerinden 14 günden fazla geçmiş.',
   },
@@ -101,7 +100,7 @@ export const items: Translation<typeof english, 'tr'> = {
     guardAdvice: 'Eşyayı yanınıza almayın. Kapıdaki görevliye bırakın.',
     photoLabel: 'Fotoğraf',
     photoHint:
-      'Yalnızca eşya görünsün, insan olmasın. Fotoğraf bu telefonda denetlenir.',
+      'Yalnızca eşya görünsün, insan olmasın. Cüzdan, telefon ve belge kapalı ya da ters dursun.',
     keepPhoto: 'Önceki fotoğraf kalsın',
     privacyAdvice:
       'Ad, numara veya kart görünmesin diye kapalı ya da ters çevrilmiş hâlde çekin.',
@@ -114,6 +113,7 @@ export const items: Translation<typeof english, 'tr'> = {
     noteHint: 'Herkes okuyabilir. Bağlantı veya telefon numarası yazmayın.',
     lostAdvice:
       'Bu tür ve renkte bir eşya bildirilince size haber veririz. Arama 30 gün sonra kapanır; yeniden açabilirsiniz.',
+    lostSaved: 'Kaydedildi. “İlanlarım” sayfasından izleyebilirsiniz.',
     lostAtLabel: 'Ne zaman kayboldu?',
     lostAtHint:
       'Yalnızca bu zamandan sonraki ilanlar eşleşir. Emin değilseniz daha erken bir zaman seçin.',
@@ -158,10 +158,8 @@ export const items: Translation<typeof english, 'tr'> = {
     emptyMessage:
       'Aramayı sürdürüyoruz. Mescidin kayıp eşya bürosuna da sorun.',
     endedTitle: 'Bu arama sona erdi',
-    notificationsOff: 'Bildirimler kapalı',
     notificationsOffMessage:
       'Yeni eşleşmeleri yalnızca uygulamayı açınca görürsünüz.',
-    allowNotifications: 'Bildirimlere izin ver',
   },
   errors: {
     photoRequired: 'Eşyanın fotoğrafını ekleyin.',

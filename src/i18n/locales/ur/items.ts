@@ -55,7 +55,6 @@ export const items: Translation<typeof english, 'ur'> = {
   },
   list: {
     lastUpdated: 'آخری اپ ڈیٹ: {{time}}',
-    staleMessage: 'سرور سے رابطہ نہیں۔ یہ فہرست پرانی ہو سکتی ہے۔',
     failedTitle: 'سرور سے رابطہ نہیں',
     failedMessage: 'اپنا انٹرنیٹ دیکھ کر دوبارہ کوشش کریں۔',
     loadMore: 'مزید دکھائیں',
@@ -64,12 +63,12 @@ export const items: Translation<typeof english, 'ur'> = {
     title: 'ملی ہوئی چیز',
     photo: 'تصویر: {{title}}',
     posted: '{{time}} پوسٹ ہوئی',
-    heldHere: 'یہاں رکھی ہے',
     askGuard: 'اس گیٹ کے گارڈ سے پوچھیں اور یہ تصویر دکھائیں۔',
     guide: 'وہاں کا راستہ بتائیں',
     unknownGate:
       'یہ گیٹ ابھی آپ کے نقشے پر نہیں۔ اسے دیکھنے کے لیے ایپ اپ ڈیٹ کریں۔',
     returnedMessage: 'یہ چیز اس کے مالک کو واپس مل چکی ہے۔',
+    staleMessage: 'سرور سے رابطہ نہیں۔ ہو سکتا ہے یہ پوسٹ بدل چکی ہو۔',
     goneTitle: 'یہ پوسٹ اب دستیاب نہیں',
     goneMessage: 'یہ حذف ہو چکی ہے، یا 14 دن سے زیادہ پرانی ہے۔',
   },
@@ -100,7 +99,8 @@ export const items: Translation<typeof english, 'ur'> = {
     submit: 'پوسٹ کریں',
     guardAdvice: 'چیز ساتھ نہ لے جائیں۔ اسے گیٹ کے گارڈ کو دے دیں۔',
     photoLabel: 'تصویر',
-    photoHint: 'صرف چیز ہو، کوئی شخص نہیں۔ تصویر اسی فون پر جانچی جاتی ہے۔',
+    photoHint:
+      'صرف چیز ہو، کوئی شخص نہیں۔ بٹوا، فون یا دستاویز بند یا الٹی رکھیں۔',
     keepPhoto: 'موجودہ تصویر رہنے دیں',
     privacyAdvice:
       'اسے بند یا الٹا رکھ کر تصویر لیں، تاکہ کوئی نام، نمبر یا کارڈ نظر نہ آئے۔',
@@ -113,6 +113,7 @@ export const items: Translation<typeof english, 'ur'> = {
     noteHint: 'اسے سب پڑھ سکتے ہیں۔ لنک یا فون نمبر نہ لکھیں۔',
     lostAdvice:
       'اس قسم اور رنگ کی چیز پوسٹ ہونے پر ہم آپ کو بتائیں گے۔ تلاش 30 دن بعد بند ہو جاتی ہے، اور دوبارہ شروع کی جا سکتی ہے۔',
+    lostSaved: 'محفوظ ہو گئی۔ اسے ”میری پوسٹس“ میں دیکھیں۔',
     lostAtLabel: 'کب گم ہوئی؟',
     lostAtHint:
       'صرف اس وقت کے بعد کی پوسٹس دیکھی جاتی ہیں۔ یقین نہ ہو تو پہلے کا وقت چنیں۔',
@@ -156,10 +157,8 @@ export const items: Translation<typeof english, 'ur'> = {
     emptyTitle: 'ابھی کوئی ملتی جلتی چیز نہیں',
     emptyMessage: 'تلاش جاری ہے۔ مسجد کے گم شدہ اشیا کے دفتر سے بھی پوچھیں۔',
     endedTitle: 'یہ تلاش ختم ہو چکی ہے',
-    notificationsOff: 'اطلاعات بند ہیں',
     notificationsOffMessage:
       'نئی ملتی جلتی اشیا صرف ایپ کھولنے پر نظر آئیں گی۔',
-    allowNotifications: 'اطلاعات کی اجازت دیں',
   },
   errors: {
     photoRequired: 'چیز کی تصویر لگائیں۔',
