@@ -92,11 +92,6 @@ export function formatTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
 
-/** Returns "2:30 PM", in the phone's time zone. */
-export function formatTime(t: TFunction, instant: Date): string {
-  return formatWallClockTime(t, getPhoneTime(instant));
-}
-
 /** Returns "7 January 2027, 2:30 PM", in the phone's time zone. */
 export function formatDateTime(t: TFunction, instant: Date): string {
   return formatWallClockDateTime(t, getPhoneTime(instant));

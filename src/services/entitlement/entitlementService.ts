@@ -54,7 +54,7 @@ export function createEntitlementService(
       return;
     }
     const {isPro} = await apiClient.verifyEntitlement(purchase);
-    // Account deletion or a new purchase may have replaced it during the request.
+    // A reset or a new purchase may have replaced it during the request.
     await store.updateValue(entitlement =>
       isStored(purchase)
         ? {...entitlement, isPro, isVerified: true}
