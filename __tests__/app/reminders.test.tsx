@@ -161,6 +161,17 @@ describe('reminder delivery', () => {
     expect(getSchedule(services)).toHaveLength(1);
   });
 
+  it('asks for exact alarms when the phone would deliver late', async () => {
+    const services = createServices([REMINDER]);
+    services.permissions.setStatus('exactAlarms', 'requestable');
+    await openReminders(services);
+
+    await pressControl('Allow on-time reminders');
+
+    expect(services.permissions.getPromptedNames()).toEqual(['exactAlarms']);
+    expect(screen.queryByText(/up to an hour late/)).toBeNull();
+  });
+
   it('offers a retry when the phone refuses the schedule', async () => {
     const services = createServices([REMINDER]);
     const scheduleSpy = jest

@@ -135,6 +135,15 @@ describe('replaceSchedule', () => {
     expect([...triggers.keys()]).toEqual(['future']);
   });
 
+  it('keeps a trigger that is due and not yet delivered', async () => {
+    await notifications.replaceSchedule([createReminder('a')]);
+    jest.setSystemTime(NOW_MS + 2 * MINUTE_MS);
+
+    await notifications.replaceSchedule([createReminder('a')]);
+
+    expect([...triggers.keys()]).toEqual(['a']);
+  });
+
   it('delays an imminent trigger so that it is still in the future', async () => {
     await notifications.replaceSchedule([createReminder('a', 1)]);
 

@@ -27,6 +27,22 @@ it.each([
   expect(library.request).toHaveBeenCalledWith(expected);
 });
 
+it.each([
+  ['android', 'requestable', [['alarms']]],
+  ['ios', 'granted', []],
+])(
+  'on %s, reports denied exact alarms as %s',
+  async (platform, expectedStatus, expectedSettingsCalls) => {
+    loadPermissions(platform);
+    library.canScheduleExactAlarms.mockResolvedValue(false);
+
+    expect(await permissions.requestPermission('exactAlarms')).toBe(
+      expectedStatus,
+    );
+    expect(library.openSettings.mock.calls).toEqual(expectedSettingsCalls);
+  },
+);
+
 describe('on iOS', () => {
   beforeEach(() => loadPermissions('ios'));
 

@@ -1,3 +1,4 @@
+import type {Clock} from '../../src/types/device';
 import type {
   LocalNotification,
   Notifications,
@@ -21,6 +22,7 @@ export interface FakeNotifications extends Notifications {
 }
 
 export function createFakeNotifications(
+  clock: Clock,
   displayed = createObservable<LocalNotification[]>([]),
   scheduled = createObservable<ScheduledNotification[]>([]),
 ): FakeNotifications {
@@ -35,7 +37,13 @@ export function createFakeNotifications(
       displayed.setValue([...displayed.getValue(), notification]);
     },
     async replaceSchedule(notifications) {
-      scheduled.setValue(notifications);
+      const pendingIds = scheduled.getValue().map(({id}) => id);
+      scheduled.setValue(
+        notifications.filter(
+          ({id, fireAtMs}) =>
+            fireAtMs > clock.getNowMs() || pendingIds.includes(id),
+        ),
+      );
     },
     subscribeToPresses: presses.subscribe,
     getDisplayedNotifications: displayed.getValue,

@@ -8,6 +8,7 @@ export type PermissionStatuses = Record<PermissionName, PermissionStatus>;
 
 export const ALL_GRANTED: PermissionStatuses = {
   camera: 'granted',
+  exactAlarms: 'granted',
   location: 'granted',
   notifications: 'granted',
 };

@@ -124,7 +124,7 @@ export function createFakeServices(
     links: createFakeLinks(),
     locationProvider: createFakeLocationProvider(),
     networkMonitor: createFakeNetworkMonitor(),
-    notifications: createFakeNotifications(),
+    notifications: createFakeNotifications(clock),
     permissions: createFakePermissions(),
     photoFiles,
     photoPicker: createFakePhotoPicker(photoFiles),

@@ -2,6 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {IconName} from '../assets/icons';
 import {colors, type ColorName} from '../utils/theme';
+import {MAX_INDENTED_FONT_SCALE} from '../utils/typography';
 import {AppText} from './AppText';
 import {Card} from './Card';
 import {Icon} from './Icon';
@@ -40,9 +41,15 @@ export function Banner({
         <Icon name={icon} color={toneColors.icon} />
         <View style={styles.texts}>
           {title !== undefined && (
-            <AppText variant="bodyStrong">{title}</AppText>
+            <AppText
+              variant="bodyStrong"
+              maxFontSizeMultiplier={MAX_INDENTED_FONT_SCALE}>
+              {title}
+            </AppText>
           )}
-          <AppText color={title === undefined ? 'text' : 'textSecondary'}>
+          <AppText
+            color={title === undefined ? 'text' : 'textSecondary'}
+            maxFontSizeMultiplier={MAX_INDENTED_FONT_SCALE}>
             {message}
           </AppText>
         </View>

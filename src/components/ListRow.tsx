@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {IconName} from '../assets/icons';
 import {spacing} from '../utils/theme';
+import {MAX_INDENTED_FONT_SCALE} from '../utils/typography';
 import {AppText} from './AppText';
 import {cardStyles} from './Card';
 import {Icon} from './Icon';
@@ -31,11 +32,17 @@ export function ListRow({
       style={[cardStyles.surface, styles.row]}>
       <Icon name={icon} color={isDestructive ? 'error' : 'textSecondary'} />
       <View style={styles.texts}>
-        <AppText variant="bodyStrong" color={isDestructive ? 'error' : 'text'}>
+        <AppText
+          variant="bodyStrong"
+          maxFontSizeMultiplier={MAX_INDENTED_FONT_SCALE}
+          color={isDestructive ? 'error' : 'text'}>
           {title}
         </AppText>
         {description !== undefined && (
-          <AppText variant="caption" color="textSecondary">
+          <AppText
+            variant="caption"
+            maxFontSizeMultiplier={MAX_INDENTED_FONT_SCALE}
+            color="textSecondary">
             {description}
           </AppText>
         )}

@@ -13,7 +13,9 @@ export interface IdGenerator {
   createUuid(): string;
 }
 
-export type PermissionName = 'camera' | 'location' | 'notifications';
+/** Requesting `exactAlarms`, which only Android restricts, opens its settings page. */
+export type PermissionName =
+  'camera' | 'exactAlarms' | 'location' | 'notifications';
 
 /**
  * - `requestable`: the system may still show its prompt.

@@ -23,7 +23,10 @@ export interface ScheduledNotification extends LocalNotification {
 
 export interface Notifications {
   displayNotification(notification: LocalNotification): Promise<void>;
-  /** Makes `notifications` the complete set of pending triggers. */
+  /**
+   * Cancels every trigger that `notifications` omits, and creates the future ones.
+   * A past one stays pending when the system has yet to deliver it.
+   */
   replaceSchedule(notifications: ScheduledNotification[]): Promise<void>;
   /** Delivers each press once, the one that launched the app included. */
   subscribeToPresses(

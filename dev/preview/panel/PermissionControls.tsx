@@ -26,6 +26,7 @@ const PERMISSION_FIELDS: {
   },
   {name: 'camera', label: 'Camera', options: STATUS_OPTIONS},
   {name: 'notifications', label: 'Notifications', options: STATUS_OPTIONS},
+  {name: 'exactAlarms', label: 'Exact alarms', options: STATUS_OPTIONS},
 ];
 
 export function PermissionControls({

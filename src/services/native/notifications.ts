@@ -74,7 +74,7 @@ async function replaceTriggers(
   // Cancelling by id avoids notifee's cancel-all, which on Android clears its
   // database asynchronously and can delete a trigger created after it.
   for (const triggerId of await notifee.getTriggerNotificationIds()) {
-    if (!upcoming.some(({id}) => id === triggerId)) {
+    if (!schedule.some(({id}) => id === triggerId)) {
       await notifee.cancelTriggerNotification(triggerId);
     }
   }

@@ -1,5 +1,6 @@
 import {Platform} from 'react-native';
 import {
+  canScheduleExactAlarms,
   check,
   checkLocationAccuracy,
   checkMultiple,
@@ -48,6 +49,16 @@ async function queryNotifications(action: Action): Promise<PermissionStatus> {
   return STATUSES[status];
 }
 
+async function queryExactAlarms(action: Action): Promise<PermissionStatus> {
+  if (Platform.OS === 'ios' || (await canScheduleExactAlarms())) {
+    return 'granted';
+  }
+  if (action === 'request') {
+    await openSettings('alarms');
+  }
+  return 'requestable';
+}
+
 async function queryIosLocation(action: Action): Promise<PermissionStatus> {
   const queryStatus = action === 'check' ? check : request;
   const status = await queryStatus(PERMISSIONS.IOS.LOCATION_WHEN_IN_USE);
@@ -86,6 +97,8 @@ function queryPermission(
   switch (name) {
     case 'camera':
       return queryCamera(action);
+    case 'exactAlarms':
+      return queryExactAlarms(action);
     case 'notifications':
       return queryNotifications(action);
     case 'location':

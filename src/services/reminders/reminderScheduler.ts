@@ -8,7 +8,7 @@ import {
   type Reminder,
   type ReminderEntry,
 } from '../../model/reminders';
-import type {PermissionStatus, Unsubscribe} from '../../types/device';
+import type {Unsubscribe} from '../../types/device';
 import type {ScheduledNotification} from '../../types/notifications';
 import type {Services} from '../../types/services';
 import {createObservable, type Observable} from '../../utils/observable';
@@ -21,7 +21,7 @@ export interface ReminderScheduler {
   /** Rebuilds the triggers now, and after every change to a reminder or a gate. */
   startScheduling(): Unsubscribe;
   /** Rebuilds the triggers after a failure or a change of permission. */
-  repairSchedule(): Promise<void>;
+  rebuildSchedule(): Promise<void>;
 }
 
 function createNotification(
@@ -42,15 +42,10 @@ function createNotification(
 
 export function createReminderScheduler(
   {reminders, savedGates}: Pick<Stores, 'reminders' | 'savedGates'>,
-  {appLifecycle, clock, notifications, permissions}: Services,
+  {appLifecycle, clock, notifications}: Services,
   t: TFunction,
 ): ReminderScheduler {
   const hasFailed = createObservable(false);
-  let statusAtLastRebuild: PermissionStatus | null = null;
-
-  function checkPermission(): Promise<PermissionStatus | null> {
-    return permissions.checkPermission('notifications').catch(() => null);
-  }
 
   async function rebuildSchedule(): Promise<void> {
     const schedule = listReminderEntries(
@@ -58,26 +53,13 @@ export function createReminderScheduler(
       savedGates.getValue(),
       clock.getNowMs(),
     )
-      .filter(({reminder, hasPassed}) => reminder.enabled && !hasPassed)
+      .filter(({reminder}) => reminder.enabled)
       .map(entry => createNotification(t, entry));
     try {
-      [statusAtLastRebuild] = await Promise.all([
-        checkPermission(),
-        notifications.replaceSchedule(schedule),
-      ]);
+      await notifications.replaceSchedule(schedule);
       hasFailed.setValue(false);
     } catch {
       hasFailed.setValue(true);
-    }
-  }
-
-  // A needless rebuild would cancel an inexact alarm that is due but not yet shown.
-  async function repairSchedule(): Promise<void> {
-    if (
-      hasFailed.getValue() ||
-      (await checkPermission()) !== statusAtLastRebuild
-    ) {
-      await rebuildSchedule();
     }
   }
 
@@ -96,14 +78,19 @@ export function createReminderScheduler(
 
   return {
     hasFailed,
-    repairSchedule,
+    rebuildSchedule,
     startScheduling() {
       rebuildSchedule();
       deleteOrphanReminders();
       const subscriptions = [
         reminders.subscribe(rebuildSchedule),
         savedGates.subscribe(deleteOrphanReminders),
-        appLifecycle.subscribe(repairSchedule),
+        // A permission may have changed in the system settings.
+        appLifecycle.subscribe(isForeground => {
+          if (isForeground) {
+            rebuildSchedule();
+          }
+        }),
       ];
       return () => subscriptions.forEach(unsubscribe => unsubscribe());
     },

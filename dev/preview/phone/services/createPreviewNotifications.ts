@@ -31,7 +31,7 @@ export function createPreviewNotifications(
     `${APP_DATA_PREFIX}scheduledNotifications`,
     [],
   );
-  const notifications = createFakeNotifications(displayed, scheduled);
+  const notifications = createFakeNotifications(clock, displayed, scheduled);
 
   function checkTriggers(): void {
     notifications.fireDueNotifications(clock.getNowMs());

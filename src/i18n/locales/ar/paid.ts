@@ -93,6 +93,9 @@ export const paid: Translation<typeof english, 'ar'> = {
     off: 'متوقف',
     passed: 'مضى موعده',
     deleteTitle: 'هل تحذف هذا التذكير؟',
+    exactAlarmsOff:
+      'قد تتأخر التذكيرات ساعة على هذا الهاتف ما لم تسمح بـ«المنبهات والتذكيرات».',
+    allowExactAlarms: 'اسمح بالتذكير في موعده',
     deliveryNote:
       'قد تؤخر بعض الهواتف التذكيرات لتوفير البطارية، فاجعل الموعد مبكرًا.',
     notificationsOff: 'الإشعارات متوقفة',

@@ -94,6 +94,9 @@ export const paid = {
     off: 'Off',
     passed: 'Time has passed',
     deleteTitle: 'Delete this reminder?',
+    exactAlarmsOff:
+      'This phone may show reminders up to an hour late until you allow “Alarms & reminders”.',
+    allowExactAlarms: 'Allow on-time reminders',
     deliveryNote:
       'Some phones deliver reminders late to save battery. Leave time to spare.',
     notificationsOff: 'Notifications off',

@@ -98,6 +98,9 @@ export const paid: Translation<typeof english, 'id'> = {
     off: 'Mati',
     passed: 'Sudah lewat',
     deleteTitle: 'Hapus pengingat ini?',
+    exactAlarmsOff:
+      'Pengingat di ponsel ini bisa terlambat hingga satu jam sebelum Anda mengizinkan “Alarm & pengingat”.',
+    allowExactAlarms: 'Izinkan pengingat tepat waktu',
     deliveryNote:
       'Sebagian ponsel menunda pengingat demi hemat baterai. Atur lebih awal.',
     notificationsOff: 'Notifikasi mati',

@@ -98,6 +98,9 @@ export const paid: Translation<typeof english, 'tr'> = {
     off: 'Kapalı',
     passed: 'Zamanı geçti',
     deleteTitle: 'Hatırlatıcı silinsin mi?',
+    exactAlarmsOff:
+      '“Alarmlar ve hatırlatıcılar” iznini vermezseniz hatırlatıcılar bir saate kadar gecikebilir.',
+    allowExactAlarms: 'Zamanında hatırlatmaya izin ver',
     deliveryNote:
       'Bazı telefonlar pil tasarrufu için hatırlatmayı geciktirir. Pay bırakın.',
     notificationsOff: 'Bildirimler kapalı',

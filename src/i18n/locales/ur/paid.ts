@@ -95,6 +95,9 @@ export const paid: Translation<typeof english, 'ur'> = {
     off: 'بند',
     passed: 'وقت گزر چکا',
     deleteTitle: 'یہ یاد دہانی حذف کر دیں؟',
+    exactAlarmsOff:
+      '”الارم اور یاد دہانیاں“ کی اجازت کے بغیر اس فون پر یاد دہانی ایک گھنٹے تک دیر سے آ سکتی ہے۔',
+    allowExactAlarms: 'بروقت یاد دہانی کی اجازت دیں',
     deliveryNote:
       'کچھ فون بیٹری بچانے کے لیے یاد دہانی دیر سے دیتے ہیں، اس لیے وقت کچھ پہلے کا رکھیں۔',
     notificationsOff: 'اطلاعات بند ہیں',
