@@ -2,7 +2,11 @@ import cors from 'cors';
 import express, {type Express, type RequestHandler} from 'express';
 import onHeaders from 'on-headers';
 import {parseConfig} from '../../server/src/config';
-import {createContext, type AppContext} from '../../server/src/context';
+import {
+  closeContext,
+  createContext,
+  type AppContext,
+} from '../../server/src/context';
 import {createApp} from '../../server/src/createApp';
 import {runMigrations} from '../../server/src/database/migrations';
 import {startServer} from '../../server/src/startServer';
@@ -68,7 +72,7 @@ export async function startDevServer(
     const {port, close} = await startServer(createDevApp(context), context);
     return {url: `http://${HOST}:${port}`, close};
   } catch (error) {
-    await context.pool.end();
+    await closeContext(context);
     throw error;
   }
 }

@@ -23,17 +23,18 @@ export interface ServerProcess {
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
-/** Runs the production entry point in its own process, on a free port. */
+/** Runs the server as its start script does, without npm, on a free port. */
 export async function startServerProcess({
   environment,
   logPath,
   entryPath = 'src/main.ts',
 }: ServerProcessOptions): Promise<ServerProcess> {
   const logFile = await open(logPath, 'w');
-  const child = spawn(process.execPath, ['--import', 'tsx', entryPath], {
+  const child = spawn(process.execPath, ['--require', 'tsx/cjs', entryPath], {
     cwd: SERVER_DIRECTORY,
     env: {
       ...process.env,
+      MALLOC_ARENA_MAX: '2',
       NODE_ENV: 'production',
       HOST,
       PORT: '0',

@@ -110,7 +110,7 @@ describe('with only the required configuration', () => {
   it("runs the operator's command", async () => {
     const {stdout} = await promisify(execFile)(
       process.execPath,
-      ['--import', 'tsx', 'src/moderation/main.ts', 'list'],
+      ['--require', 'tsx/cjs', 'src/moderation/main.ts', 'list'],
       {
         cwd: path.join(__dirname, '..'),
         env: {...process.env, ...storage.environment},

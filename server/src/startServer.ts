@@ -1,7 +1,7 @@
 import {once} from 'node:events';
 import {createServer, type RequestListener, type Server} from 'node:http';
 import type {AddressInfo} from 'node:net';
-import type {AppContext} from './context';
+import {closeContext, type AppContext} from './context';
 import {startExpiryJob} from './expiry/expiryJob';
 
 const HTTP_TIMEOUTS_MS = {
@@ -17,7 +17,7 @@ const IDLE_CHECK_INTERVAL_MS = 50;
 
 export interface RunningServer {
   port: number;
-  /** Finishes the requests in flight, stops the expiry job and ends the pool. */
+  /** Finishes the requests in flight, stops the expiry job and closes the context. */
   close(): Promise<void>;
 }
 
@@ -50,7 +50,7 @@ export async function startServer(
     port: (server.address() as AddressInfo).port,
     async close() {
       await Promise.all([closeHttpServer(server), stopExpiryJob()]);
-      await context.pool.end();
+      await closeContext(context);
     },
   };
 }

@@ -3,7 +3,7 @@ import {once} from 'node:events';
 import {mkdir, readdir, rm} from 'node:fs/promises';
 import {fakeReceiptVerifiers} from '../../../dev/server/fakeReceiptVerifiers';
 import {parseConfig} from '../../src/config';
-import {createContext} from '../../src/context';
+import {closeContext, createContext} from '../../src/context';
 import {createApp} from '../../src/createApp';
 import {runMigrations} from '../../src/database/migrations';
 import {createClient, signIn} from './apiClient';
@@ -90,7 +90,9 @@ export function setUpTestServer({
 
   afterAll(async () => {
     httpServer?.close();
-    await server.context?.pool.end();
+    if (server.context) {
+      await closeContext(server.context);
+    }
     await storage?.remove();
   });
 

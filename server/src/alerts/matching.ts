@@ -1,4 +1,5 @@
-import type {Pool, PoolClient} from 'pg';
+import type {PoolClient} from 'pg';
+import type {AppContext} from '../context';
 import {runTransaction} from '../database/pool';
 import {queryRows} from '../database/query';
 import {getNearbyDoorwayIds} from '../doorways';
@@ -22,11 +23,11 @@ const LOCK_STATEMENTS = {
  * later transaction sees the earlier one's row, so no match is missed.
  */
 export function runMatchingTransaction<Result>(
-  pool: Pool,
+  context: AppContext,
   lockMode: keyof typeof LOCK_STATEMENTS,
   callback: (client: PoolClient) => Promise<Result>,
 ): Promise<Result> {
-  return runTransaction(pool, async client => {
+  return runTransaction(context.matchingPool, async client => {
     await client.query(LOCK_STATEMENTS[lockMode]);
     return callback(client);
   });
@@ -69,16 +70,21 @@ export async function syncAlerts(
          found.owner_id AS finder_id, found.created_at AS found_at
        FROM ${getMatchesSql(isNearbySql)}
        WHERE ${itemType}.id = $1 AND lost.closes_at > $3 AND found.created_at > $4
+     ), stored AS (
+       SELECT id, found_item_id, lost_item_id, points FROM alerts
+       WHERE ${itemType}_item_id = $1
      ), withdrawn AS (
-       DELETE FROM alerts
-       WHERE ${itemType}_item_id = $1 AND (found_item_id, lost_item_id)
-         NOT IN (SELECT found_item_id, lost_item_id FROM matches)
+       DELETE FROM alerts WHERE id IN (
+         SELECT id FROM stored WHERE (found_item_id, lost_item_id)
+           NOT IN (SELECT found_item_id, lost_item_id FROM matches)
+       )
      )
      INSERT INTO alerts
        (found_item_id, lost_item_id, points, finder_id, found_at, created_at)
-     SELECT matches.*, $3 FROM matches
-     ON CONFLICT (found_item_id, lost_item_id) DO UPDATE
-       SET points = excluded.points WHERE alerts.points <> excluded.points`,
+     SELECT matches.*, $3 FROM matches WHERE (found_item_id, lost_item_id, points)
+       NOT IN (SELECT found_item_id, lost_item_id, points FROM stored)
+     ON CONFLICT (found_item_id, lost_item_id)
+       DO UPDATE SET points = excluded.points`,
     [item.id, getNearbyDoorwayIds(item.doorwayId), now, getExpiryCutoff(now)],
   );
 }

@@ -45,7 +45,7 @@ export function addAlertRoutes(app: Express, context: AppContext): void {
     const id = parseIdParameter(request);
     const {seen} = parseInput(updateAlertSchema, request.body);
     // The lock prevents a deadlock with an edit that rewrites the same rows.
-    await runMatchingTransaction(pool, 'shared', async client => {
+    await runMatchingTransaction(context, 'shared', async client => {
       const lostItem = await getLostItem(client, userId, id, clock.now());
       await setLostItemAlertsSeen(client, lostItem.id, seen);
     });

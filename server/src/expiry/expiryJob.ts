@@ -16,7 +16,7 @@ async function expireBatch(context: AppContext): Promise<number> {
   const {pool} = context;
   const now = context.clock.now();
   const foundItemIds = await runMatchingTransaction(
-    pool,
+    context,
     'shared',
     async client => {
       const ids = await lockExpiredFoundItems(client, now);
@@ -24,8 +24,10 @@ async function expireBatch(context: AppContext): Promise<number> {
       return ids;
     },
   );
-  const lostItemIds = await runMatchingTransaction(pool, 'exclusive', client =>
-    closeExpiredLostItems(client, now),
+  const lostItemIds = await runMatchingTransaction(
+    context,
+    'exclusive',
+    client => closeExpiredLostItems(client, now),
   );
   const photoIds = await claimExpiredPhotos(pool, now);
   await deletePhotos(context, photoIds);

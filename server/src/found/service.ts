@@ -52,13 +52,13 @@ async function lockExistingItem(
 }
 
 export async function createFoundItem(
-  {pool, clock}: AppContext,
+  context: AppContext,
   userId: string,
   input: z.output<typeof createFoundItemSchema>,
 ): Promise<{item: FoundItem; isNew: boolean}> {
   const doorwayId = resolveDoorwayId(input.doorwayId, input.mosqueId);
-  return runMatchingTransaction(pool, 'shared', async client => {
-    const now = clock.now();
+  return runMatchingTransaction(context, 'shared', async client => {
+    const now = context.clock.now();
     const item: FoundItem = {
       ...input,
       id: input.id ?? randomUUID(),
@@ -69,7 +69,7 @@ export async function createFoundItem(
     };
     if (await insertFoundItem(client, userId, item)) {
       await attachPhoto(client, userId, item, now);
-      await syncAlerts(client, 'found', item, clock);
+      await syncAlerts(client, 'found', item, context.clock);
       return {item, isNew: true};
     }
 
@@ -82,13 +82,13 @@ export async function createFoundItem(
 }
 
 export function updateFoundItem(
-  {pool, clock}: AppContext,
+  context: AppContext,
   userId: string,
   id: string,
   changes: UpdateFoundItemRequest,
 ): Promise<FoundItem> {
-  return runMatchingTransaction(pool, 'shared', async client => {
-    const now = clock.now();
+  return runMatchingTransaction(context, 'shared', async client => {
+    const now = context.clock.now();
     const previous = await lockExistingItem(client, userId, id, now);
     if (previous.status === 'removed') {
       throw new ApiError('itemRemoved', `Found item is removed: id=${id}`);
@@ -100,7 +100,7 @@ export function updateFoundItem(
       await expirePhoto(client, previous.photoId);
     }
     await updateFoundItemRow(client, item);
-    await syncAlerts(client, 'found', item, clock);
+    await syncAlerts(client, 'found', item, context.clock);
     return item;
   });
 }
@@ -111,7 +111,7 @@ export async function deleteFoundItem(
   id: string,
 ): Promise<void> {
   const photoIds = await runMatchingTransaction(
-    context.pool,
+    context,
     'shared',
     async client => {
       await lockExistingItem(client, userId, id, context.clock.now());

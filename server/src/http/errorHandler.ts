@@ -6,6 +6,7 @@ import type {Logger} from 'pino';
 import {z} from 'zod';
 import {ApiError} from './ApiError';
 
+const FOREIGN_KEY_VIOLATION = '23503';
 /** The foreign keys that point at the calling user. */
 const CALLER_FOREIGN_KEY = /_(owner|user|reporter|blocker)_id_fkey$/;
 
@@ -19,14 +20,11 @@ function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) {
     return error;
   }
-  if (
-    error instanceof DatabaseError &&
-    CALLER_FOREIGN_KEY.test(error.constraint ?? '')
-  ) {
-    return new ApiError(
-      'unauthorized',
-      'The account was deleted during the request',
-    );
+  // An account deletion committed while the request was running.
+  if (error instanceof DatabaseError && error.code === FOREIGN_KEY_VIOLATION) {
+    return CALLER_FOREIGN_KEY.test(error.constraint ?? '')
+      ? new ApiError('unauthorized', "The caller's account was deleted")
+      : new ApiError('notFound', "The poster's account was deleted");
   }
   const expressError = expressErrorSchema.safeParse(error).data;
   if (expressError) {

@@ -47,13 +47,13 @@ function normalizeFields(item: LostItemFields, now: Date): LostItemFields {
 }
 
 export function createLostItem(
-  {pool, clock}: AppContext,
+  context: AppContext,
   userId: string,
   input: z.output<typeof createLostItemSchema>,
 ): Promise<{item: LostItem; isNew: boolean}> {
   const id = input.id ?? randomUUID();
-  return runMatchingTransaction(pool, 'exclusive', async client => {
-    const now = clock.now();
+  return runMatchingTransaction(context, 'exclusive', async client => {
+    const now = context.clock.now();
     const storedItem = await findLostItem(client, userId, id, now, {
       includeDeleted: true,
     });
@@ -67,20 +67,20 @@ export function createLostItem(
     if (!(await insertLostItem(client, userId, fields, now))) {
       throw new ApiError('idConflict', `id=${id} is already in use`);
     }
-    await syncAlerts(client, 'lost', fields, clock);
+    await syncAlerts(client, 'lost', fields, context.clock);
     return {item: await getLostItem(client, userId, id, now), isNew: true};
   });
 }
 
 /** Resolving or closing an item needs no entitlement. */
 export function updateLostItem(
-  {pool, clock}: AppContext,
+  context: AppContext,
   userId: string,
   id: string,
   changes: UpdateLostItemRequest,
 ): Promise<LostItem> {
-  return runMatchingTransaction(pool, 'exclusive', async client => {
-    const now = clock.now();
+  return runMatchingTransaction(context, 'exclusive', async client => {
+    const now = context.clock.now();
     const previous = await getLostItem(client, userId, id, now);
     const fields = normalizeFields({...previous, ...changes}, now);
     if (fields.status === 'open') {
@@ -91,17 +91,17 @@ export function updateLostItem(
       await resetClosingTime(client, id, now);
     }
     await updateLostItemRow(client, fields);
-    await syncAlerts(client, 'lost', fields, clock);
+    await syncAlerts(client, 'lost', fields, context.clock);
     return getLostItem(client, userId, id, now);
   });
 }
 
 export async function deleteLostItem(
-  {pool}: AppContext,
+  context: AppContext,
   userId: string,
   id: string,
 ): Promise<void> {
-  const isDeleted = await runMatchingTransaction(pool, 'exclusive', client =>
+  const isDeleted = await runMatchingTransaction(context, 'exclusive', client =>
     markLostItemDeleted(client, userId, id),
   );
   if (!isDeleted) {

@@ -32,17 +32,15 @@ async function formatReportedItems({pool, clock}: AppContext): Promise<string> {
 }
 
 async function removeItem(context: AppContext, id: string): Promise<void> {
-  const photoIds = await runMatchingTransaction(
-    context.pool,
-    'exclusive',
-    client => unpublishFoundItems(client, [id], 'removed'),
+  const photoIds = await runMatchingTransaction(context, 'exclusive', client =>
+    unpublishFoundItems(client, [id], 'removed'),
   );
   await deletePhotos(context, photoIds);
 }
 
 async function banPoster(context: AppContext, posterId: string): Promise<void> {
   const photoIds = await runMatchingTransaction(
-    context.pool,
+    context,
     'exclusive',
     async client => {
       await insertBan(client, posterId, context.clock.now());

@@ -1,5 +1,5 @@
 import {parseConfig} from '../config';
-import {createContext} from '../context';
+import {closeContext, createContext} from '../context';
 import {runModerationCommand} from './commands';
 
 async function main(): Promise<void> {
@@ -8,7 +8,7 @@ async function main(): Promise<void> {
     const output = await runModerationCommand(context, process.argv.slice(2));
     process.stdout.write(`${output}\n`);
   } finally {
-    await context.pool.end();
+    await closeContext(context);
   }
 }
 

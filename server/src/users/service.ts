@@ -35,7 +35,7 @@ export async function deleteAccount(
   userId: string,
 ): Promise<void> {
   const photoIds = await runMatchingTransaction(
-    context.pool,
+    context,
     'exclusive',
     async client => {
       const expiredPhotoIds = await expireUserPhotos(client, userId);

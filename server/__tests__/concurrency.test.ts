@@ -1,0 +1,33 @@
+import {expectError, ITEM_FIELDS} from './support/apiClient';
+import {pauseItemCommits} from './support/databaseFaults';
+import {setUpTestServer} from './support/testServer';
+
+const server = setUpTestServer({environment: {DATABASE_POOL_SIZE: '1'}});
+
+it('serves the feed while a post is blocked', async () => {
+  const user = await server.signIn();
+  const pause = await pauseItemCommits(server.context.config.DATABASE_URL);
+  const pendingPost = user.postFound();
+  await pause.waitForBlockedRequests(1);
+  const response = await user.get('/found');
+  await pause.resume();
+  await pendingPost;
+  expect(response.status).toBe(200);
+});
+
+it('answers 401 to a post whose account is deleted after authentication', async () => {
+  const user = await server.signIn();
+  const photoId = await user.uploadPhoto();
+  const pause = await pauseItemCommits(server.context.config.DATABASE_URL);
+  const earlierPost = user.postFound();
+  await pause.waitForBlockedRequests(1);
+  // supertest sends a request when `then` is called.
+  const deletion = user.delete('/users/me').expect(204).then();
+  await pause.waitForBlockedRequests(2);
+  const laterPost = user.post('/found', {...ITEM_FIELDS, photoId}).then();
+  await pause.waitForBlockedRequests(3);
+  await pause.resume();
+
+  await Promise.all([earlierPost, deletion]);
+  expectError(await laterPost, 401, 'unauthorized');
+});
