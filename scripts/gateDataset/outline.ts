@@ -34,7 +34,7 @@ export function readOutline(
   let unusedWays = ways.filter(way => way !== firstWay);
   while (!isSameVertex(vertices[0], vertices.at(-1))) {
     const end = vertices[vertices.length - 1];
-    const nextWay = unusedWays.find(
+    const [nextWay, otherWay] = unusedWays.filter(
       ({geometry}) =>
         isSameVertex(geometry[0], end) || isSameVertex(geometry.at(-1), end),
     );
@@ -42,6 +42,9 @@ export function readOutline(
       throw new Error(
         `outline is not closed: wayId=${outlineWayId}, end=${end.lat},${end.lon}`,
       );
+    }
+    if (otherWay) {
+      throw new Error(`outline branches: wayIds=${nextWay.id},${otherWay.id}`);
     }
     const {geometry} = nextWay;
     const isForward = isSameVertex(geometry[0], end);

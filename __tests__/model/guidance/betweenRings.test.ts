@@ -32,6 +32,13 @@ describe('guidance between rings by GPS', () => {
     });
   });
 
+  it('leads around a corner rather than to a distant gate in sight', () => {
+    const fix = createFix('md-12', {eastM: 25, northM: 46});
+    expect(computeGuidanceTo('md-309', fix)).toMatchObject({
+      instruction: {kind: 'goToStart', doorway: {id: 'md-12'}},
+    });
+  });
+
   it('leads to a courtyard gate first from outside the fence', () => {
     expect(
       computeGuidanceTo('md-10', createFix('md-320', {eastM: -40})),

@@ -9,14 +9,12 @@ import {computeRingRoute, getDialAngleDeg} from '../../../src/model/ringRoute';
 
 const PARAMETERS = {seed: 1, numRuns: 500};
 
-const pairArbitrary = fc
-  .constantFrom(...RINGS)
-  .chain(ring =>
-    fc.shuffledSubarray([...getRingDoorways(ring.id)], {
-      minLength: 2,
-      maxLength: 2,
-    }),
-  );
+const pairArbitrary = fc.constantFrom(...RINGS).chain(ring =>
+  fc.shuffledSubarray([...getRingDoorways(ring.id)], {
+    minLength: 2,
+    maxLength: 2,
+  }),
+);
 
 describe('computeRingRoute', () => {
   it('goes from Marwah to gate 79 counterclockwise', () => {

@@ -45,6 +45,15 @@ describe('rings', () => {
     );
   });
 
+  it('fails, naming the ways, on an outline that branches', () => {
+    const buildingWays = [
+      createWay(BUILDING_WAY_ID, SQUARE.slice(0, 3)),
+      createWay(2, SQUARE.slice(2)),
+      createWay(3, [SQUARE[2], SQUARE[0]]),
+    ];
+    expect(() => buildSite([], {buildingWays})).toThrow('wayIds=2,3');
+  });
+
   it('leaves a recess out of the perimeter', () => {
     const recess = [
       [5, 50],

@@ -42,7 +42,7 @@ interface AtTargetMosque extends Located {
 
 export interface EnRouteDetails {
   instruction: Instruction;
-  /** Guided by GPS, an open-ground leg is measured from the fix, not `from`. */
+  /** By GPS, an open-ground leg that has begun is measured from the fix. */
   leg: Leg;
   /** Empty when `leg` ends at the target. */
   laterLegs: Leg[];

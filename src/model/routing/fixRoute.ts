@@ -101,7 +101,7 @@ export function computeFixRoute(fix: Fix, target: Doorway): Route {
   }
   const waypoint =
     isCrossingOpenGround(fix, legs[0], target) &&
-    findWaypointInSight(fix, target);
+    findWaypointInSight(fix, currentDoorway, target);
   if (!waypoint) {
     return {currentDoorway, legs, isOnFirstLeg: isOnLeg(fix, legs[0])};
   }
