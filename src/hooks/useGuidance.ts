@@ -1,5 +1,5 @@
 import {getDoorway, type Doorway} from '@gate-finder/common/gates';
-import {useState} from 'react';
+import {useLayoutEffect, useMemo, useRef} from 'react';
 import {useStores} from '../contexts/StoresContext';
 import {isGateMapped, type Gate} from '../model/gate';
 import {
@@ -17,12 +17,15 @@ function useStabilisedFix(
   fix: Position | null,
   targetDoorway: Doorway,
 ): Position | null {
-  const [previousFix, setPreviousFix] = useState<Position | null>(null);
-  const [stabiliser, setStabiliser] = useState<StabiliserState | null>(null);
-  if (fix !== previousFix) {
-    setPreviousFix(fix);
-    setStabiliser(fix && stabilisePosition(stabiliser, fix, targetDoorway));
-  }
+  const committedStabiliser = useRef<StabiliserState | null>(null);
+  const stabiliser = useMemo(
+    () =>
+      fix && stabilisePosition(committedStabiliser.current, fix, targetDoorway),
+    [fix, targetDoorway],
+  );
+  useLayoutEffect(() => {
+    committedStabiliser.current = stabiliser;
+  }, [stabiliser]);
   return stabiliser?.position ?? null;
 }
 
