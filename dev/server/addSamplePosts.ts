@@ -1,11 +1,11 @@
 import type {Category, Colour} from '@gate-finder/common/api';
 import {getDoorway} from '@gate-finder/common/gates';
 import type {AppContext} from '../../server/src/context';
-import {listFoundItems} from '../../server/src/found/readQueries';
+import {hasRows} from '../../server/src/database/query';
 import {createFoundItem} from '../../server/src/found/service';
-import {computeSha256} from '../../server/src/hash';
 import {encodePhoto} from '../../server/src/photos/encodePhoto';
 import {savePhoto} from '../../server/src/photos/service';
+import {getExpiryCutoff} from '../../server/src/time';
 import {signInUser} from '../../server/src/users/service';
 import {drawSamplePhoto} from './drawSamplePhoto';
 
@@ -80,13 +80,12 @@ export async function addSamplePosts(context: AppContext): Promise<void> {
     installSecret: SAMPLE_INSTALL_SECRET,
     language: 'ar',
   });
-  const {items} = await listFoundItems(
+  const hasSamplePosts = await hasRows(
     context.pool,
-    computeSha256(user.token),
-    {owner: 'me', limit: 1},
-    now,
+    'SELECT 1 FROM found_items WHERE owner_id = $1 AND created_at > $2',
+    [user.id, getExpiryCutoff(now)],
   );
-  if (items[0]?.status === 'waiting') {
+  if (hasSamplePosts) {
     return;
   }
   await Promise.all(

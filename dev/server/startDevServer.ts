@@ -57,7 +57,6 @@ export async function startDevServer(
     PHOTO_DIRECTORY: options.photoDirectory,
     HOST,
     PORT: String(options.port),
-    WRITE_RATE_LIMIT: process.env.WRITE_RATE_LIMIT,
     CONTACT_EMAIL: 'support@example.com',
     LOG_LEVEL: 'error',
   });

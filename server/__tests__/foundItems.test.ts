@@ -74,13 +74,14 @@ describe('GET /found', () => {
 });
 
 describe('POST /found', () => {
-  it.each(['👟'.repeat(140), `'); DROP TABLE users; -- <b>"\\ $1`])(
-    'stores a note as plain text (%#)',
-    async note => {
-      const item = await finder.postFound({note});
-      expect((await viewer.get(`/found/${item.id}`)).body.note).toBe(note);
-    },
-  );
+  it.each([
+    '👟'.repeat(140),
+    'first line\nsecond line',
+    `'); DROP TABLE users; -- <b>"\\ $1`,
+  ])('stores a note as plain text (%#)', async note => {
+    const item = await finder.postFound({note});
+    expect(await viewer.listFound()).toMatchObject([{id: item.id, note}]);
+  });
 
   it('returns the stored item unchanged for a repeated id', async () => {
     const item = await finder.postFound();

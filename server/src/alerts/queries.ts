@@ -1,14 +1,10 @@
-import type {
-  alertsQuerySchema,
-  MatchAlert,
-  Page,
-} from '@gate-finder/common/api';
+import type {alertsQuerySchema, MatchAlert} from '@gate-finder/common/api';
 import type {z} from 'zod';
 import {addParameter, queryRows, type Queryable} from '../database/query';
 import {FOUND_ITEM_COLUMNS, IS_ALERT_VISIBLE} from '../found/sqlFragments';
-import {createPage, decodeCursor} from '../http/pagination';
+import {createPage, decodeCursor, type JsonPage} from '../http/pagination';
 import {getExpiryCutoff} from '../time';
-import {queryAsCaller} from '../users/authentication';
+import {queryJsonAsCaller} from '../users/authentication';
 
 const ALERT_COLUMNS = `
   alert.id, alert.lost_item_id AS "lostItemId",
@@ -27,7 +23,7 @@ export async function listAlerts(
   tokenHash: Buffer,
   {lostItemId, since, cursor, limit}: z.output<typeof alertsQuerySchema>,
   now: Date,
-): Promise<Page<MatchAlert>> {
+): Promise<JsonPage> {
   const values = [tokenHash, getExpiryCutoff(now), now, limit + 1];
   const sortColumns = lostItemId ? BEST_FIRST : NEWEST_FIRST;
   const conditions = ['alert.lost_item_id = lost.id', IS_ALERT_VISIBLE];
@@ -50,7 +46,7 @@ export async function listAlerts(
 
   // Takes one page from each open lost item, and then merges those pages.
   const sortOrder = sortColumns.map(column => `${column} DESC`).join();
-  const rows = await queryAsCaller<MatchAlert>(
+  const jsonRows = await queryJsonAsCaller(
     database,
     `SELECT ${ALERT_COLUMNS} FROM lost_items lost
      CROSS JOIN LATERAL (
@@ -61,7 +57,7 @@ export async function listAlerts(
      ORDER BY ${sortOrder} LIMIT $4`,
     values,
   );
-  return createPage(rows, limit, alert =>
+  return createPage<MatchAlert>(jsonRows, limit, alert =>
     lostItemId ? {...alert.foundItem, score: alert.score} : alert,
   );
 }

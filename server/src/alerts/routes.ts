@@ -2,6 +2,7 @@ import {alertsQuerySchema, updateAlertSchema} from '@gate-finder/common/api';
 import type {Express} from 'express';
 import type {AppContext} from '../context';
 import {createNotFoundError} from '../http/ApiError';
+import {sendPage} from '../http/pagination';
 import {parseIdParameter, parseInput} from '../http/parseInput';
 import {getLostItem} from '../lost/service';
 import {authorizeWrite, getTokenHash} from '../users/authentication';
@@ -25,7 +26,7 @@ export function addAlertRoutes(app: Express, context: AppContext): void {
     const now = clock.now();
     const page = await listAlerts(pool, tokenHash, query, now);
     const nextSince = new Date(now.getTime() - POLL_OVERLAP_MS).toISOString();
-    response.json({...page, nextSince});
+    sendPage(response, {...page, nextSince});
   });
 
   app.patch('/alerts/:id', async (request, response) => {

@@ -1,13 +1,9 @@
-import type {
-  FoundItem,
-  FoundItemPage,
-  foundItemsQuerySchema,
-} from '@gate-finder/common/api';
+import type {FoundItem, foundItemsQuerySchema} from '@gate-finder/common/api';
 import type {z} from 'zod';
 import {addParameter, queryRows, type Queryable} from '../database/query';
-import {createPage, decodeCursor} from '../http/pagination';
+import {createPage, decodeCursor, type JsonPage} from '../http/pagination';
 import {getExpiryCutoff} from '../time';
-import {queryAsCaller} from '../users/authentication';
+import {queryJsonAsCaller} from '../users/authentication';
 import {FOUND_ITEM_COLUMNS, IS_FOUND_ITEM_VISIBLE} from './sqlFragments';
 
 export async function listFoundItems(
@@ -15,7 +11,7 @@ export async function listFoundItems(
   tokenHash: Buffer,
   query: z.output<typeof foundItemsQuerySchema>,
   now: Date,
-): Promise<FoundItemPage> {
+): Promise<JsonPage> {
   const values = [tokenHash, getExpiryCutoff(now), query.limit + 1];
   const conditions =
     query.owner === 'me'
@@ -37,14 +33,14 @@ export async function listFoundItems(
     conditions.push(`(created_at, id) < (${createdAt}, ${id})`);
   }
 
-  const rows = await queryAsCaller<FoundItem>(
+  const jsonRows = await queryJsonAsCaller(
     database,
     `SELECT ${FOUND_ITEM_COLUMNS} FROM found_items found
      WHERE ${conditions.join(' AND ')}
      ORDER BY created_at DESC, id DESC LIMIT $3`,
     values,
   );
-  return createPage(rows, query.limit, item => item);
+  return createPage(jsonRows, query.limit);
 }
 
 /** Finds one of the caller's items, or another user's that the caller may see. */

@@ -7,6 +7,7 @@ import type {Express} from 'express';
 import type {AppContext} from '../context';
 import {resolveDoorwayId} from '../doorways';
 import {createNotFoundError} from '../http/ApiError';
+import {sendPage} from '../http/pagination';
 import {parseIdParameter, parseInput} from '../http/parseInput';
 import {
   authenticateUser,
@@ -26,7 +27,10 @@ export function addFoundItemRoutes(app: Express, context: AppContext): void {
     if (query.doorwayId) {
       query.doorwayId = resolveDoorwayId(query.doorwayId, query.mosqueId);
     }
-    response.json(await listFoundItems(pool, tokenHash, query, clock.now()));
+    sendPage(
+      response,
+      await listFoundItems(pool, tokenHash, query, clock.now()),
+    );
   });
 
   app.get('/found/:id', async (request, response) => {

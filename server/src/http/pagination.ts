@@ -1,4 +1,5 @@
 import {idSchema, timestampSchema, type Page} from '@gate-finder/common/api';
+import type {Response} from 'express';
 import {z} from 'zod';
 import {ApiError} from './ApiError';
 
@@ -27,15 +28,31 @@ function encodeCursor({createdAt, id, score}: SortKey): string {
   );
 }
 
-/** `rows` has up to `limit + 1` items. The extra one shows that a page follows. */
-export function createPage<Item>(
-  rows: Item[],
+/** A page whose items are already JSON text. */
+export type JsonPage = Page<string>;
+
+/** `jsonRows` has up to `limit + 1` items. The extra one shows that a page follows. */
+export function createPage<Item extends SortKey>(
+  jsonRows: string[],
   limit: number,
-  getSortKey: (item: Item) => SortKey,
-): Page<Item> {
+  getSortKey: (item: Item) => SortKey = item => item,
+): JsonPage {
+  if (jsonRows.length <= limit) {
+    return {items: jsonRows, nextCursor: null};
+  }
+  const lastItem: Item = JSON.parse(jsonRows[limit - 1]);
   return {
-    items: rows.slice(0, limit),
-    nextCursor:
-      rows.length > limit ? encodeCursor(getSortKey(rows[limit - 1])) : null,
+    items: jsonRows.slice(0, limit),
+    nextCursor: encodeCursor(getSortKey(lastItem)),
   };
+}
+
+/** Sends the items' JSON as it is, which saves parsing and serializing it. */
+export function sendPage(
+  response: Response,
+  {items, ...otherFields}: JsonPage & {nextSince?: string},
+): void {
+  const otherMembers = JSON.stringify(otherFields).slice(1, -1);
+  response.setHeader('Content-Type', 'application/json; charset=utf-8');
+  response.end(Buffer.from(`{"items":[${items.join()}],${otherMembers}}`));
 }

@@ -1,12 +1,8 @@
-import type {
-  LostItem,
-  LostItemPage,
-  pageQuerySchema,
-} from '@gate-finder/common/api';
+import type {LostItem, pageQuerySchema} from '@gate-finder/common/api';
 import type {z} from 'zod';
 import {queryRows, type Queryable} from '../database/query';
 import {IS_ALERT_VISIBLE} from '../found/sqlFragments';
-import {createPage, decodeCursor} from '../http/pagination';
+import {createPage, decodeCursor, type JsonPage} from '../http/pagination';
 import {getExpiryCutoff} from '../time';
 
 /** $1 is the caller's id, $2 the found items' expiry cutoff and $3 the current time. */
@@ -32,7 +28,7 @@ export async function listLostItems(
   userId: string,
   query: z.output<typeof pageQuerySchema>,
   now: Date,
-): Promise<LostItemPage> {
+): Promise<JsonPage> {
   const cursor = query.cursor ? decodeCursor(query.cursor) : undefined;
   const rows = await queryRows<LostItem>(
     database,
@@ -48,7 +44,8 @@ export async function listLostItems(
       query.limit + 1,
     ],
   );
-  return createPage(rows, query.limit, item => item);
+  const jsonRows = rows.map(row => JSON.stringify(row));
+  return createPage(jsonRows, query.limit);
 }
 
 export async function findLostItem(

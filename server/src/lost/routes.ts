@@ -5,6 +5,7 @@ import {
 } from '@gate-finder/common/api';
 import type {Express} from 'express';
 import type {AppContext} from '../context';
+import {sendPage} from '../http/pagination';
 import {parseIdParameter, parseInput} from '../http/parseInput';
 import {authenticateUser, authorizeWrite} from '../users/authentication';
 import {listLostItems} from './readQueries';
@@ -16,7 +17,7 @@ export function addLostItemRoutes(app: Express, context: AppContext): void {
   app.get('/lost', async (request, response) => {
     const userId = await authenticateUser(context, request);
     const query = parseInput(pageQuerySchema, request.query);
-    response.json(await listLostItems(pool, userId, query, clock.now()));
+    sendPage(response, await listLostItems(pool, userId, query, clock.now()));
   });
 
   app.post('/lost', async (request, response) => {

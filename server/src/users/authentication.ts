@@ -37,22 +37,26 @@ export async function authenticateUser(
 /**
  * Authenticates and runs a SELECT in one round trip, for the two busiest
  * routes. $1 is the token's hash, and `text` refers to its user as `caller`.
+ * Returns each row as JSON text.
  */
-export async function queryAsCaller<Row>(
+export async function queryJsonAsCaller(
   database: Queryable,
   text: string,
   values: unknown[],
-): Promise<Row[]> {
-  const [result] = await queryRows<{rows: Row[] | null}>(
+): Promise<string[]> {
+  // JSON escapes line breaks in strings, so one can separate the rows.
+  const [result] = await queryRows<{jsonLines: string | null}>(
     database,
-    `SELECT (SELECT json_agg(result) FROM (${text}) result) AS rows
+    `SELECT (
+       SELECT string_agg(to_json(result)::text, chr(10)) FROM (${text}) result
+     ) AS "jsonLines"
      FROM users caller WHERE token_hash = $1`,
     values,
   );
   if (!result) {
     throw createUnauthorizedError();
   }
-  return result.rows ?? [];
+  return result.jsonLines?.split('\n') ?? [];
 }
 
 /** `authenticateUser`, and counts the request against the user's write limit. */
