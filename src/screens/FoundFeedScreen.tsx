@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {millisecondsInMinute} from 'date-fns/constants';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import {AppButton} from '../components/AppButton';
 import {EmptyState} from '../components/EmptyState';
 import {FeedFilters} from '../components/feed/FeedFilters';
@@ -13,12 +14,24 @@ import {useFeed} from '../hooks/useFeed';
 import {useFeedFilter} from '../hooks/useFeedFilter';
 import {useNowMs} from '../hooks/useNowMs';
 
+/** On a shorter screen, relative to its text, a fixed button leaves no room for the list. */
+const MIN_FIXED_FOOTER_HEIGHT_DP = 400;
+
 export function FoundFeedScreen(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const nowMs = useNowMs(millisecondsInMinute);
   const [filter, setFilter] = useFeedFilter();
   const view = useFeed(filter, nowMs);
+  const {height, fontScale} = useWindowDimensions();
+  const isFooterFixed = height / fontScale >= MIN_FIXED_FOOTER_HEIGHT_DP;
+  const reportButton = (
+    <AppButton
+      icon="camera"
+      label={t('items.feed.reportFound')}
+      onPress={() => navigation.navigate('FoundPost')}
+    />
+  );
 
   return (
     <Screen
@@ -32,19 +45,14 @@ export function FoundFeedScreen(): ReactElement {
           onPress={() => navigation.navigate('MyPosts')}
         />
       }
-      footer={
-        <AppButton
-          icon="camera"
-          label={t('items.feed.reportFound')}
-          onPress={() => navigation.navigate('FoundPost')}
-        />
-      }>
+      footer={isFooterFixed && reportButton}>
       <PagedCardList
         view={view}
         nowMs={nowMs}
         header={
           <>
             <FeedNotices />
+            {!isFooterFixed && reportButton}
             <FeedFilters filter={filter} onChange={setFilter} />
             <AppButton
               variant="secondary"

@@ -32,8 +32,10 @@ export function LostPostScreen({route}: LostPostScreenProps): ReactElement {
     mode: 'onChange',
     defaultValues: editedItem ?? {mosqueId, doorwayId: null, description: ''},
   });
+  const {isDirty} = form.formState;
 
-  if (!isPro) {
+  // Input outlives a refused purchase: the post is then kept as a refused one.
+  if (!isPro && !isDirty) {
     return <ProOffer />;
   }
   return (

@@ -9,12 +9,12 @@ import {
 import {useTranslation} from 'react-i18next';
 import {RefreshControl, StyleSheet, View} from 'react-native';
 import type {ListView} from '../../hooks/usePagedList';
-import {formatElapsedTime} from '../../i18n/formatMeasure';
 import {colors, spacing} from '../../utils/theme';
 import {AppButton} from '../AppButton';
 import {Banner} from '../Banner';
 import {LoadingState} from '../LoadingState';
 import {ConnectionErrorState} from './ConnectionErrorState';
+import {StaleListNotice} from './StaleListNotice';
 
 /** By default FlashList keeps the first row in place, which hides a new one above it. */
 export const NO_SCROLL_ANCHOR = {disabled: true};
@@ -38,8 +38,7 @@ export function PagedCardList<Item>({
   renderCard,
 }: PagedCardListProps<Item>): ReactElement {
   const {t} = useTranslation();
-  const {items, status, fetchedAt, hasNextPage, refreshList, loadNextPage} =
-    view;
+  const {items, status, hasNextPage, refreshList, loadNextPage} = view;
   const [isPulled, setIsPulled] = useState(false);
   const listRef = useRef<FlashListRef<Item>>(null);
 
@@ -69,7 +68,6 @@ export function PagedCardList<Item>({
     );
   }
 
-  const isStale = status === 'refreshFailed' && items.length > 0;
   return (
     <FlashList
       ref={listRef}
@@ -90,26 +88,7 @@ export function PagedCardList<Item>({
       ListHeaderComponent={
         <View style={styles.section}>
           {header}
-          {isStale && (
-            <Banner
-              tone="warning"
-              icon="offline"
-              title={
-                fetchedAt
-                  ? t('items.list.lastUpdated', {
-                      time: formatElapsedTime(t, nowMs - Date.parse(fetchedAt)),
-                    })
-                  : undefined
-              }
-              message={t('items.list.failedTitle')}>
-              <AppButton
-                variant="link"
-                icon="refresh"
-                label={t('common.retry')}
-                onPress={handlePull}
-              />
-            </Banner>
-          )}
+          <StaleListNotice view={view} nowMs={nowMs} onRetry={handlePull} />
         </View>
       }
       ListEmptyComponent={renderEmptyList()}

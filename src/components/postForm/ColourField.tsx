@@ -42,6 +42,7 @@ export function ColourField(): ReactElement {
                 <View
                   style={[
                     styles.swatch,
+                    colour === 'other' && styles.unfilled,
                     {backgroundColor: SWATCH_FILLS[colour]},
                   ]}
                 />
@@ -63,4 +64,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.textSecondary,
   },
+  unfilled: {borderStyle: 'dashed'},
 });

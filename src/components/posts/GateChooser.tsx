@@ -9,6 +9,7 @@ import {Modal} from 'react-native';
 import {useStablePosition} from '../../hooks/useStablePosition';
 import {AppButton} from '../AppButton';
 import {DoorwayPicker} from '../gates/DoorwayPicker';
+import {LocationAccessButton} from '../gates/LocationAccessButton';
 import {MosqueChips} from '../gates/MosqueChips';
 import {ScreenFrame} from '../layout/ScreenFrame';
 import {ScreenHeader} from '../layout/ScreenHeader';
@@ -29,7 +30,8 @@ export function GateChooser({
   onClose,
 }: GateChooserProps): ReactElement {
   const {t} = useTranslation();
-  const {position} = useStablePosition();
+  const positionState = useStablePosition();
+  const {position} = positionState;
   const [mosqueId, setMosqueId] = useState(initialMosqueId);
 
   function selectDoorway(doorway: Doorway | null): void {
@@ -52,13 +54,18 @@ export function GateChooser({
           position={position}
           header={<MosqueChips mosqueId={mosqueId} onSelect={setMosqueId} />}
           introduction={
-            noGateLabel !== undefined && (
-              <AppButton
-                variant="secondary"
-                label={noGateLabel}
-                onPress={() => selectDoorway(null)}
-              />
-            )
+            <>
+              {position === null && (
+                <LocationAccessButton positionState={positionState} />
+              )}
+              {noGateLabel !== undefined && (
+                <AppButton
+                  variant="secondary"
+                  label={noGateLabel}
+                  onPress={() => selectDoorway(null)}
+                />
+              )}
+            </>
           }
           onSelect={gate => selectDoorway(getDoorway(gate.doorwayId))}
         />

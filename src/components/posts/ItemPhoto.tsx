@@ -45,6 +45,8 @@ export function ItemPhoto({
 }: ItemPhotoProps): ReactElement {
   const uri = getPhotoUri(useServices(), post, size);
   const [loadedUri, setLoadedUri] = useState<string>();
+  // A refresh replaces the item object, which makes a failed photo load again.
+  const [failedItem, setFailedItem] = useState<Post['item']>();
 
   return (
     <View style={[styles.frame, style]}>
@@ -55,7 +57,7 @@ export function ItemPhoto({
           color="textSecondary"
         />
       )}
-      {uri && (
+      {uri && post.item !== failedItem && (
         <Image
           // A recycled list cell must not keep showing another item's photo.
           key={uri}
@@ -65,6 +67,7 @@ export function ItemPhoto({
           resizeMode={size === 'full' ? 'contain' : 'cover'}
           style={StyleSheet.absoluteFill}
           onLoad={() => setLoadedUri(uri)}
+          onError={() => setFailedItem(post.item)}
         />
       )}
     </View>

@@ -1,6 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDeleteAccount} from '../../contexts/AccountProvider';
+import {useServices} from '../../contexts/ServicesContext';
 import {useShowMessage} from '../../contexts/SnackbarContext';
 import type {DeletionOutcome} from '../../services/account/deleteAccount';
 import {AppButton} from '../AppButton';
@@ -16,6 +17,7 @@ export function DeleteAccountDialog({
   onClose,
 }: DeleteAccountDialogProps): ReactElement {
   const {t} = useTranslation();
+  const {screenReader} = useServices();
   const deleteAccount = useDeleteAccount();
   const showMessage = useShowMessage();
   const [isDeleting, setIsDeleting] = useState(false);
@@ -30,6 +32,7 @@ export function DeleteAccountDialog({
     } else {
       setIsDeleting(false);
       setFailure(outcome);
+      screenReader.announceMessage(t(`account.deletion.${outcome}`));
     }
   }
 

@@ -2,6 +2,7 @@ import type {MatchAlert} from '@gate-finder/common/api';
 import type {Unsubscribe} from '../../types/device';
 import type {AccountDependencies} from '../account/accountDependencies';
 import {refreshOwnLostItems} from '../account/ownItems';
+import {unhideListedItems} from '../feed/hiddenItems';
 import {createPagedList, type PagedList} from '../feed/pagedList';
 import {pollAlerts} from './pollAlerts';
 import {startPollSchedule} from './pollSchedule';
@@ -43,7 +44,12 @@ export function createAlertService(
     createMatchList: lostItemId =>
       createPagedList({
         clock: services.clock,
-        fetchPage: cursor => apiClient.listAlerts({lostItemId, cursor}),
+        fetchPage: cursor =>
+          unhideListedItems(
+            stores,
+            apiClient.listAlerts({lostItemId, cursor}),
+            alert => alert.foundItemId,
+          ),
         async onLoad({items, pageCount}) {
           if (
             pageCount === 1 &&

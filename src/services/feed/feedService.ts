@@ -3,9 +3,8 @@ import {updateCachedFeed, type FeedFilter} from '../../model/items/feed';
 import type {AccountDependencies} from '../account/accountDependencies';
 import {refreshOwnFoundItems} from '../account/ownItems';
 import {ignoreNotFound} from '../api/ApiError';
+import {setItemHidden, unhideListedItems} from './hiddenItems';
 import {createPagedList, type PagedList} from './pagedList';
-
-const MAX_HIDDEN_ITEM_IDS = 500;
 
 export interface FeedService {
   /** The list updates the feed cache for as long as `blockCount` is current. */
@@ -21,23 +20,16 @@ export function createFeedService(
 ): FeedService {
   const {apiClient, services, stores} = dependencies;
 
-  async function setItemHidden(id: string, isHidden: boolean): Promise<void> {
-    if (stores.hiddenItems.getValue().ids.includes(id) === isHidden) {
-      return;
-    }
-    await stores.hiddenItems.updateValue(hidden => ({
-      ...hidden,
-      ids: isHidden
-        ? [id, ...hidden.ids].slice(0, MAX_HIDDEN_ITEM_IDS)
-        : hidden.ids.filter(hiddenId => hiddenId !== id),
-    }));
-  }
-
   return {
     createFeedList(filter, blockCount) {
       return createPagedList({
         clock: services.clock,
-        fetchPage: cursor => apiClient.listFoundItems({...filter, cursor}),
+        fetchPage: cursor =>
+          unhideListedItems(
+            stores,
+            apiClient.listFoundItems({...filter, cursor}),
+            item => item.id,
+          ),
         async onLoad(pages) {
           if (blockCount !== stores.hiddenItems.getValue().blockCount) {
             return;
@@ -64,13 +56,15 @@ export function createFeedService(
 
     async fetchItem(id) {
       const item = await apiClient.getFoundItem(id).catch(ignoreNotFound);
-      setItemHidden(id, item?.status !== 'waiting').catch(() => undefined);
+      setItemHidden(stores, id, item?.status !== 'waiting').catch(
+        () => undefined,
+      );
       return item;
     },
 
     async reportItem(id, reason) {
       await apiClient.reportFoundItem(id, reason).catch(ignoreNotFound);
-      await setItemHidden(id, true);
+      await setItemHidden(stores, id, true);
     },
 
     // Items do not name their poster, so a block invalidates every stored list.

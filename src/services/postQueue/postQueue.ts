@@ -9,9 +9,11 @@ import {
   createQueuedLostPost,
   markDeleted,
   updateQueuedPost,
+  type LocalFoundItem,
   type PostEdit,
   type QueuedPost,
 } from '../../model/items/queuedPost';
+import {createObservable, type Observable} from '../../utils/observable';
 import {getTimestamp} from '../../utils/timestamp';
 import type {AccountDependencies} from '../account/accountDependencies';
 import {createQueueWorker, type QueueWorker} from './queueWorker';
@@ -22,6 +24,8 @@ import {writeQueue} from './writeQueue';
  * is stored, before it is sent, and rejects with nothing changed if that fails.
  */
 export interface PostQueue extends Pick<QueueWorker, 'startWorker'> {
+  /** The found item that was posted last in this launch. */
+  latestFoundItem: Observable<LocalFoundItem | null>;
   enqueueFoundPost(values: FoundFormValues): Promise<void>;
   enqueueLostPost(values: LostFormValues): Promise<void>;
   editPost(id: string, edit: PostEdit): Promise<void>;
@@ -35,6 +39,7 @@ export interface PostQueue extends Pick<QueueWorker, 'startWorker'> {
 export function createPostQueue(dependencies: AccountDependencies): PostQueue {
   const {services, stores} = dependencies;
   const {startWorker, flushPostQueue} = createQueueWorker(dependencies);
+  const latestFoundItem = createObservable<LocalFoundItem | null>(null);
 
   function createIdentity(): {id: string; createdAt: string} {
     return {
@@ -81,21 +86,19 @@ export function createPostQueue(dependencies: AccountDependencies): PostQueue {
 
   return {
     startWorker,
-    enqueueFoundPost: ({photo, ...fields}) =>
-      enqueuePost(
-        createQueuedFoundPost(
-          {
-            ...fields,
-            ...createIdentity(),
-            mosqueId: getDoorway(fields.doorwayId).mosqueId,
-            photoId: null,
-            status: 'waiting',
-            isOwn: true,
-          },
-          'unsent',
-          photo.fileName,
-        ),
-      ),
+    latestFoundItem,
+    async enqueueFoundPost({photo, ...fields}) {
+      const item: LocalFoundItem = {
+        ...fields,
+        ...createIdentity(),
+        mosqueId: getDoorway(fields.doorwayId).mosqueId,
+        photoId: null,
+        status: 'waiting',
+        isOwn: true,
+      };
+      await enqueuePost(createQueuedFoundPost(item, 'unsent', photo.fileName));
+      latestFoundItem.setValue(item);
+    },
     enqueueLostPost: fields =>
       enqueuePost(
         createQueuedLostPost(

@@ -57,6 +57,7 @@ export const items: Translation<typeof english, 'ar'> = {
     lastUpdated: 'آخر تحديث: {{time}}',
     failedTitle: 'لا اتصال بالخادم',
     failedMessage: 'تحقق من اتصالك بالإنترنت ثم حاول مرة أخرى.',
+    retryHint: 'تعذّر التحديث. اضغط للمحاولة مرة أخرى.',
     loadMore: 'اعرض المزيد',
   },
   item: {

@@ -54,6 +54,7 @@ export const items = {
     lastUpdated: 'Last updated {{time}}',
     failedTitle: 'No connection to the server',
     failedMessage: 'Check your internet connection and try again.',
+    retryHint: 'Could not update. Tap to try again.',
     loadMore: 'Load more',
   },
   item: {

@@ -42,11 +42,11 @@ export const items: Translation<typeof english, 'id'> = {
     nearbyMatch: 'Dekat tempat hilang',
   },
   feed: {
-    title: 'Barang temuan',
+    title: 'Temuan',
     reportFound: 'Laporkan temuan',
     reportLost: 'Saya kehilangan',
     anyGate: 'Semua pintu',
-    anyCategory: 'Semua barang',
+    anyCategory: 'Semua jenis',
     emptyTitle: 'Belum ada temuan di sini',
     emptyMessage:
       'Tanyakan juga kepada penjaga pintu. Tidak semua temuan dilaporkan.',
@@ -58,6 +58,7 @@ export const items: Translation<typeof english, 'id'> = {
     lastUpdated: 'Terakhir diperbarui {{time}}',
     failedTitle: 'Tidak terhubung ke server',
     failedMessage: 'Periksa koneksi internet, lalu coba lagi.',
+    retryHint: 'Gagal memperbarui. Ketuk untuk coba lagi.',
     loadMore: 'Muat lagi',
   },
   item: {
@@ -96,7 +97,7 @@ export const items: Translation<typeof english, 'id'> = {
   },
   form: {
     foundTitle: 'Laporkan temuan',
-    lostTitle: 'Laporkan kehilangan',
+    lostTitle: 'Lapor kehilangan',
     editTitle: 'Ubah kiriman',
     submit: 'Kirim',
     guardAdvice: 'Jangan bawa barangnya. Titipkan kepada penjaga pintu.',

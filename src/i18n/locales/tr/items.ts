@@ -42,7 +42,7 @@ export const items: Translation<typeof english, 'tr'> = {
     nearbyMatch: 'Kaybolduğu yere yakın',
   },
   feed: {
-    title: 'Bulunan eşyalar',
+    title: 'Bulunanlar',
     reportFound: 'Bulunan eşya bildir',
     reportLost: 'Eşyam kayboldu',
     anyGate: 'Tüm kapılar',
@@ -50,13 +50,14 @@ export const items: Translation<typeof english, 'tr'> = {
     emptyTitle: 'Burada henüz eşya yok',
     emptyMessage: 'Kapıdaki görevliye de sorun. Her eşya için ilan verilmez.',
     clearFilters: 'Tümünü göster',
-    refusedNotice: 'Bir ilan gönderilmedi',
+    refusedNotice: 'Bir ilanda sorun var',
     refusedAdvice: 'Nedenini görün ve düzeltin',
   },
   list: {
     lastUpdated: 'Son güncelleme: {{time}}',
     failedTitle: 'Sunucuyla bağlantı yok',
     failedMessage: 'İnterneti kontrol edip tekrar deneyin.',
+    retryHint: 'Bağlantı yok. Yenilemek için dokunun.',
     loadMore: 'Devamını yükle',
   },
   item: {
@@ -85,7 +86,7 @@ export const items: Translation<typeof english, 'tr'> = {
     reported:
       'Teşekkürler. İlanı inceleyeceğiz; size bir daha gösterilmeyecek.',
     block: 'İlan vereni engelle',
-    blockTitle: 'Bu kişi engellensin mi?',
+    blockTitle: 'Bu kişiyi engelle',
     blockMessage:
       'Kaybettiğiniz eşyayla eşleşse bile ilanlarını bir daha görmezsiniz. Bu işlem geri alınamaz.',
     blockConfirm: 'Engelle',

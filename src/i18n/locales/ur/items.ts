@@ -57,6 +57,7 @@ export const items: Translation<typeof english, 'ur'> = {
     lastUpdated: 'آخری اپ ڈیٹ: {{time}}',
     failedTitle: 'سرور سے رابطہ نہیں',
     failedMessage: 'اپنا انٹرنیٹ دیکھ کر دوبارہ کوشش کریں۔',
+    retryHint: 'اپ ڈیٹ نہیں ہو سکی۔ دوبارہ کوشش کے لیے دبائیں۔',
     loadMore: 'مزید دکھائیں',
   },
   item: {
