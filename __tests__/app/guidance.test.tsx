@@ -124,6 +124,12 @@ describe('the dial', () => {
     expect(screen.queryByText(/^Walk with/)).toBeNull();
   });
 
+  it('names the gate that the route from the Kaaba starts at', async () => {
+    await emitFix(await renderGuidance(), {...KAABA, lat: KAABA.lat + 0.0003});
+
+    expect(screen.getByText('from Gate 45')).toBeVisible();
+  });
+
   it('points from the Kaaba to the exit for an expansion gate', async () => {
     await renderGuidance('mk-100');
 

@@ -1,6 +1,6 @@
 import {getDoorway, type Doorway} from '@gate-finder/common/gates';
 import type {TFunction} from 'i18next';
-import {isGateMapped, type Gate} from '../model/gate';
+import {getMosqueId, isGateMapped, type Gate} from '../model/gate';
 import type {GateDetails} from '../model/savedGates';
 import {isolateLeftToRight} from './bidi';
 
@@ -58,7 +58,11 @@ export function formatGateLabel(t: TFunction, gate: Gate): string {
 }
 
 export function formatMosqueName(t: TFunction, gate: Gate): string {
-  return t(`gates.mosque.${getDoorway(gate.doorwayId).mosqueId}`);
+  return t(`gates.mosque.${getMosqueId(gate)}`);
+}
+
+export function formatCityName(t: TFunction, gate: Gate): string {
+  return t(`gates.city.${getMosqueId(gate)}`);
 }
 
 /** Returns "Your gate · Ground floor · Shoe rack 12", without the parts that are unset. */

@@ -1,4 +1,4 @@
-import {getDoorway, type Doorway} from '@gate-finder/common/gates';
+import type {Doorway} from '@gate-finder/common/gates';
 import type {TFunction} from 'i18next';
 import type {Gate} from '../model/gate';
 import type {
@@ -10,7 +10,11 @@ import type {
 } from '../model/guidance';
 import type {StraightLine} from '../model/geometry';
 import type {PermissionStatus} from '../types/device';
-import {formatGateNumbers, formatMosqueName} from './formatGate';
+import {
+  formatCityName,
+  formatGateNumbers,
+  formatMosqueName,
+} from './formatGate';
 import {formatDistance} from './formatMeasure';
 
 export interface GuidanceText {
@@ -91,6 +95,14 @@ function formatRouteNotes(
   guidance: GuidanceOf<'enRoute'>,
 ): string[] {
   const notes: string[] = [];
+  if (guidance.isNearKaaba) {
+    // The direction holds only for a user who leaves by this doorway.
+    notes.push(
+      t('guidance.fromGate', {
+        name: formatShortName(t, guidance.currentDoorway),
+      }),
+    );
+  }
   if (guidance.laterLegs.length > 0) {
     notes.push(
       t('guidance.total', {
@@ -132,7 +144,7 @@ export function formatGuidance(
       return createText(
         t('guidance.otherMosque', {
           mosque: formatMosqueName(t, gate),
-          city: t(`gates.city.${getDoorway(gate.doorwayId).mosqueId}`),
+          city: formatCityName(t, gate),
         }),
         t('guidance.currentMosque', {
           mosque: t(`gates.mosque.${guidance.currentMosqueId}`),

@@ -1,4 +1,15 @@
-import {getDoorway, type Doorway} from '@gate-finder/common/gates';
+import {
+  findDoorway,
+  findDoorwayByGateNumber,
+  getDoorway,
+  type Doorway,
+  type MosqueId,
+} from '@gate-finder/common/gates';
+import {z} from 'zod';
+
+export const knownDoorwayIdSchema = z
+  .string()
+  .refine(id => findDoorway(id) !== undefined);
 
 /**
  * The number on a sign, and the doorway that guidance leads to. A number that
@@ -7,6 +18,18 @@ import {getDoorway, type Doorway} from '@gate-finder/common/gates';
 export interface Gate {
   doorwayId: string;
   gateNumber: number;
+}
+
+export function getMosqueId({doorwayId}: Gate): MosqueId {
+  return getDoorway(doorwayId).mosqueId;
+}
+
+/** A newer dataset may map a stored gate's number, or move it to another doorway. */
+export function resolveDoorwayId(gate: Gate): string {
+  const doorway =
+    findDoorwayByGateNumber(getMosqueId(gate), gate.gateNumber) ??
+    getDoorway(gate.doorwayId);
+  return doorway.id;
 }
 
 export function isGateMapped({doorwayId, gateNumber}: Gate): boolean {

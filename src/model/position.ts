@@ -1,7 +1,7 @@
 import type {Coordinates} from '@gate-finder/common/gates';
 
-export const MAX_FIX_AGE_MS = 2 * 60 * 1000;
-export const MAX_USABLE_ACCURACY_M = 150;
+const MAX_FIX_AGE_MS = 2 * 60 * 1000;
+const MAX_USABLE_ACCURACY_M = 150;
 
 export interface Position extends Coordinates {
   accuracyM: number;
@@ -20,6 +20,7 @@ export function isPositionUsable(
     // iOS reports a negative accuracy for invalid coordinates.
     position.accuracyM >= 0 &&
     position.accuracyM <= MAX_USABLE_ACCURACY_M &&
-    nowMs - position.timestampMs <= MAX_FIX_AGE_MS
+    // The age is negative after the clock has been set back.
+    Math.abs(nowMs - position.timestampMs) <= MAX_FIX_AGE_MS
   );
 }

@@ -17,11 +17,18 @@ describe('guidance between rings by GPS', () => {
     });
   });
 
-  it('starts from the Kaaba at the exit that the compass names', () => {
-    expect(computeGuidanceTo('mk-120', KAABA_FIX)).toMatchObject({
-      currentDoorway: {id: 'mk-62'},
-    });
-  });
+  it.each([
+    ['mk-120', 'mk-62'],
+    ['mk-25', 'mk-45'],
+    ['mk-35', 'mk-45'],
+  ])(
+    'starts from the Kaaba to %s at the exit that the compass names',
+    (targetId, expectedExitId) => {
+      expect(computeGuidanceTo(targetId, KAABA_FIX)).toMatchObject({
+        currentDoorway: {id: expectedExitId},
+      });
+    },
+  );
 
   it('measures an open-ground leg from the fix', () => {
     expect(

@@ -30,6 +30,13 @@ describe('manual position', () => {
     ).toMatchObject({currentDoorway: {id: 'mk-3'}});
   });
 
+  it('expires when the clock is set back', () => {
+    const manualPosition = createManualPosition('mk-25', -120 * MINUTE_MS);
+    expect(computeGuidanceTo('mk-79', null, {manualPosition}).state).toBe(
+      'positionUnknown',
+    );
+  });
+
   it('has no negative age when it is newer than nowMs', () => {
     const manualPosition = createManualPosition('mk-25', -500);
     expect(computeGuidanceTo('mk-79', null, {manualPosition})).toMatchObject({

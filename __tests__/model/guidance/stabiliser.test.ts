@@ -31,6 +31,10 @@ describe('stabilisePosition', () => {
       'opposes after a gap of over 30 s',
       {...OPPOSING_FIX, timestampMs: NOW_MS + 30001},
     ],
+    [
+      'opposes after the clock was set back',
+      {...OPPOSING_FIX, timestampMs: NOW_MS - 30001},
+    ],
   ])('accepts a fix that %s', (_, fix) => {
     expect(reduceFixes([CLOCKWISE_FIX, fix])?.position).toBe(fix);
   });

@@ -14,6 +14,10 @@ describe('guidance states', () => {
       'a fix over 2 minutes old',
       createFix('mk-3', {timestampMs: NOW_MS - 2 * MINUTE_MS - 1}),
     ],
+    [
+      'a fix from before the clock was set back',
+      createFix('mk-3', {timestampMs: NOW_MS + 60 * MINUTE_MS}),
+    ],
     ['a fix worse than 150 m', createFix('mk-3', {accuracyM: 151})],
     ['a negative accuracy', createFix('mk-3', {accuracyM: -1})],
     ['a latitude of NaN', createFix('mk-3', {northM: NaN})],

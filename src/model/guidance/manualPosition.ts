@@ -1,6 +1,8 @@
 import type {Doorway} from '@gate-finder/common/gates';
 
-export const MAX_MANUAL_POSITION_AGE_MS = 30 * 60 * 1000;
+const MAX_AGE_MS = 30 * 60 * 1000;
+/** A clock that was set back by more than this leaves the age unknown. */
+const MAX_CLOCK_SKEW_MS = 60 * 1000;
 
 /** Gate 25, where Umrah ends. */
 export const MARWAH_DOORWAY_ID = 'mk-25';
@@ -15,5 +17,6 @@ export function isManualPositionActive(
   {timestampMs}: ManualPosition,
   nowMs: number,
 ): boolean {
-  return nowMs - timestampMs < MAX_MANUAL_POSITION_AGE_MS;
+  const ageMs = nowMs - timestampMs;
+  return ageMs >= -MAX_CLOCK_SKEW_MS && ageMs < MAX_AGE_MS;
 }

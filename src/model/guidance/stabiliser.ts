@@ -45,7 +45,7 @@ export function stabilisePosition(
   if (
     !previous?.direction ||
     previous.targetDoorwayId !== targetDoorway.id ||
-    position.timestampMs - previous.position.timestampMs > MAX_HOLD_MS
+    Math.abs(position.timestampMs - previous.position.timestampMs) > MAX_HOLD_MS
   ) {
     return accepted;
   }

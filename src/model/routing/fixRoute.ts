@@ -10,7 +10,7 @@ import {
   findNearestDoorway,
 } from '../geometry';
 import type {Position} from '../position';
-import {isNearKaaba, selectKaabaExit} from './kaaba';
+import {isKaabaExitRequired, isNearKaaba, selectKaabaExit} from './kaaba';
 import {computeLegs, createOpenGroundLeg, type Leg, type RingLeg} from './legs';
 import {findWaypointInSight} from './openGround';
 import {computeRingDistanceM, getMosqueRings, hasLineOfSight} from './outlines';
@@ -45,7 +45,7 @@ function selectRing(fix: Fix, target: Doorway): Ring {
 }
 
 function findCurrentDoorway(fix: Fix, target: Doorway): Doorway {
-  if (target.ringId === 'makkah-expansion' && isNearKaaba(fix)) {
+  if (isNearKaaba(fix) && isKaabaExitRequired(target)) {
     return selectKaabaExit(target);
   }
   const ring = selectRing(fix, target);
