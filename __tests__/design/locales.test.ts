@@ -64,4 +64,22 @@ describe('locales', () => {
   it('isolates a range of gate numbers left-to-right', () => {
     expect(formatGateNumbers([81, 82, 83])).toBe('\u206681–83\u2069');
   });
+
+  it.each(['ar', 'ur'])('isolates a shoe rack number in %s', language => {
+    expect(
+      createI18n(language).t('gates.shoeRackValue', {shoeRack: '12-3'}),
+    ).toContain('\u206812-3\u2069');
+  });
+
+  // Android takes a paragraph's direction from its first letter.
+  it.each(['ar', 'ur'])(
+    'starts no sentence with a Latin letter in %s',
+    language => {
+      expect(
+        listLocaleStrings(language).filter(([, text]) =>
+          /^[a-z].*\p{Script=Arabic}/iu.test(text),
+        ),
+      ).toEqual([]);
+    },
+  );
 });

@@ -80,7 +80,8 @@ export const gates: Translation<typeof english, 'ar'> = {
     roof: 'السطح',
   },
   shoeRackLabel: 'رقم رف الأحذية',
-  shoeRackValue: 'رف الأحذية {{shoeRack}}',
+  // Without the isolates, "12-3" is displayed as "3-12".
+  shoeRackValue: 'رف الأحذية \u2068{{shoeRack}}\u2069',
   shoeRackTooLong: 'النص أطول من أن يُحفظ. الحد الأقصى {{limit}} حرفًا.',
   photoLabel: 'صورة خاصة',
   photoDescription: 'صورتك لهذا الباب',

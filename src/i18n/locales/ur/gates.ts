@@ -34,11 +34,11 @@ export const gates: Translation<typeof english, 'ur'> = {
   positionUnknown: 'مقام معلوم نہیں',
   allowLocation: 'لوکیشن کی اجازت دیں',
   locationAdvice: {
-    granted: 'GPS کی تلاش جاری ہے۔ یہ کھلی جگہ پر بہتر چلتا ہے۔',
+    granted: 'جی پی ایس کی تلاش جاری ہے۔ یہ کھلی جگہ پر بہتر چلتا ہے۔',
     requestable: 'لوکیشن سے قریبی گیٹ ملتے ہیں۔ یہ فون سے باہر نہیں جاتی۔',
     blocked: 'فون کی ترتیبات میں اس ایپ کو لوکیشن کی اجازت دیں۔',
     approximate: 'گیٹ قریب قریب ہیں۔ ترتیبات میں درست لوکیشن آن کریں۔',
-    unavailable: 'GPS سگنل نہیں۔ دیکھ لیں کہ فون کی لوکیشن آن ہے۔',
+    unavailable: 'جی پی ایس سگنل نہیں۔ دیکھ لیں کہ فون کی لوکیشن آن ہے۔',
   },
   notOnMap: 'ہمارے نقشے پر نہیں',
   unmappedTitle: 'گیٹ {{number}} ہمارے نقشے پر نہیں',
@@ -79,7 +79,8 @@ export const gates: Translation<typeof english, 'ur'> = {
     roof: 'چھت',
   },
   shoeRackLabel: 'جوتوں کے ریک کا نمبر',
-  shoeRackValue: 'جوتوں کا ریک {{shoeRack}}',
+  // Without the isolates, "12-3" is displayed as "3-12".
+  shoeRackValue: 'جوتوں کا ریک \u2068{{shoeRack}}\u2069',
   shoeRackTooLong: 'یہ بہت لمبا ہے۔ زیادہ سے زیادہ {{limit}} حروف لکھیں۔',
   photoLabel: 'ذاتی تصویر',
   photoDescription: 'اس گیٹ کی آپ کی لی ہوئی تصویر',

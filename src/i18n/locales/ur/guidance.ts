@@ -35,7 +35,7 @@ export const guidance: Translation<typeof english, 'ur'> = {
   nowAt: 'میں اب {{name}} پر ہوں',
   tapWhenReached: 'گیٹ پر پہنچ کر اس کا نمبر دبائیں',
   manualAge: 'مقام آپ نے {{age}} بتایا',
-  useGps: 'GPS استعمال کریں',
+  useGps: 'جی پی ایس استعمال کریں',
   compass: {
     north: 'شمال',
     northEast: 'شمال مشرق',
