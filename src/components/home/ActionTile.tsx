@@ -37,11 +37,11 @@ export function ActionTile({
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
     minWidth: 80,
-    maxWidth: '100%',
     minHeight: 72,
     padding: spacing.xs,
   },

@@ -1,9 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {LostCardTile} from '../lostCard/LostCardTile';
 import {ActionTile} from './ActionTile';
+
+/** Tiles wrap in pairs, so a narrow screen or large text has two rows of two. */
+const MIN_PAIR_WIDTH_DP = 172;
 
 interface HomeActionsProps {
   hasGate: boolean;
@@ -12,10 +15,14 @@ interface HomeActionsProps {
 export function HomeActions({hasGate}: HomeActionsProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {fontScale} = useWindowDimensions();
+  // Without a basis, Yoga measures each pair as wide as the whole row.
+  const flexBasis = MIN_PAIR_WIDTH_DP * Math.max(1, fontScale);
+
   return (
     <View style={styles.row}>
       {hasGate && (
-        <View style={[styles.row, styles.pair]}>
+        <View style={[styles.pair, {flexBasis}]}>
           <ActionTile
             icon="scan"
             label={t('gates.saveGate')}
@@ -29,7 +36,7 @@ export function HomeActions({hasGate}: HomeActionsProps): ReactElement {
           />
         </View>
       )}
-      <View style={[styles.row, styles.pair]}>
+      <View style={[styles.pair, {flexBasis}]}>
         <LostCardTile />
         <ActionTile
           icon="help"
@@ -41,8 +48,7 @@ export function HomeActions({hasGate}: HomeActionsProps): ReactElement {
   );
 }
 
-// Tiles wrap in pairs, so a narrow screen has two rows of two.
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
-  pair: {flexGrow: 1, maxWidth: '100%'},
+  pair: {flexDirection: 'row', flexGrow: 1, flexShrink: 1, gap: 6},
 });
