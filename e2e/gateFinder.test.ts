@@ -153,3 +153,19 @@ describe('offline', () => {
     expect((await phone.getActivity()).openedUrls).toEqual(['tel:911']);
   });
 });
+
+describe('a double tap', () => {
+  it('on a link’s Save does not confirm the replacement under it', async () => {
+    const phone = await openPhone({isOnline: false});
+    await pickGate(phone, '79');
+    await phone.openLink('gatefinder://gate/makkah/100');
+
+    await phone.page
+      .getByRole('button', {name: 'Save', exact: true})
+      .dblclick({position: {x: 100, y: 8}});
+    await pressButton(phone, 'Cancel');
+
+    await waitForText(phone, 'King Fahd Gate');
+    expect(await phone.page.getByText('King Abdullah Gate').count()).toBe(0);
+  });
+});

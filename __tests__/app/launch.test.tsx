@@ -49,6 +49,23 @@ describe('launch', () => {
     expect(screen.getByText('King Fahd Gate')).toBeVisible();
   });
 
+  it('guides to a gate that was saved before the dataset mapped it', async () => {
+    const services = await renderGuidance('mk-62', {gateNumber: 79});
+
+    await emitFix(services, getDoorway('mk-79'));
+
+    expect(screen.getByText('You are at your gate')).toBeVisible();
+  });
+
+  it('repairs a layout direction that differs from the language’s, with no restart', async () => {
+    const services = await renderApp(
+      createTestServices({settings: {language: 'ar'}}),
+    );
+
+    expect(services.layoutDirection.getNextDirection()).toBe('rtl');
+    expect(services.appLifecycle.getRestartCount()).toBe(0);
+  });
+
   it('loads the saved gate on a retry after a failed read', async () => {
     const services = createTestServices({
       savedGates: [createSavedGate('mk-79')],

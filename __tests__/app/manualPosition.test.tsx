@@ -38,6 +38,15 @@ describe('"I am at…"', () => {
     expect(screen.getByText('from Gate 28')).toBeVisible();
   });
 
+  it('blocks a double tap from pressing the gates that come next', async () => {
+    await startAtMarwah();
+    await advanceTimers(1000);
+
+    await pressControl('I am now at Gate 28');
+
+    expect(screen.getByTestId('double-tap-guard')).toBeOnTheScreen();
+  });
+
   it('ignores an accurate fix', async () => {
     await emitFix(await startAtMarwah(), getDoorway('mk-79'), 3);
 

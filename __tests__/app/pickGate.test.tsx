@@ -51,6 +51,14 @@ describe('Pick Gate', () => {
     expect(gateNumbers.slice(0, 5)).toEqual([1, 2, 3, 4, 5]);
   });
 
+  it('lists Madinah’s gates from a hotel 2 km from its mosque', async () => {
+    const {lat, lng} = getDoorway('md-301');
+
+    await emitFix(await openPickGate(), {lat: lat - 0.02, lng});
+
+    expect(screen.getByRole('radio', {name: 'Madinah'})).toBeChecked();
+  });
+
   it('keeps its order when the position moves by a few metres', async () => {
     const services = await openPickGate('mk-80');
 

@@ -1,6 +1,7 @@
 import {getDoorway} from '@gate-finder/common/gates';
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {
+  advanceTimers,
   createSavedGate,
   createTestServices,
   emitFix,
@@ -88,5 +89,18 @@ describe('saving a gate', () => {
 
     await pressControl('Back');
     expect(screen.getByText('King Fahd Gate')).toBeVisible();
+  });
+
+  it('saves only the first of two rows that are tapped during one write', async () => {
+    const services = await renderApp();
+    await pressControl('Pick');
+
+    fireEvent.press(screen.getByLabelText(/^Gate 2\b/));
+    fireEvent.press(screen.getByLabelText(/^Gate 4\b/));
+    await advanceTimers();
+
+    expect(
+      JSON.parse(services.storage.getEntries().savedGates).value,
+    ).toMatchObject([{gateNumber: 2}]);
   });
 });

@@ -78,4 +78,24 @@ describe('saved gates', () => {
       listReplacementCandidates(createSavedGates(1), createSavedGate(0), false),
     ).toEqual([]);
   });
+
+  it('keeps the details of an unmapped gate that is tied to another doorway', () => {
+    const savedGate = createSavedGate(0, {
+      doorwayId: 'mk-45',
+      gateNumber: 50,
+      shoeRack: '12',
+    });
+    const newGate = createSavedGate(1, {doorwayId: 'mk-62', gateNumber: 50});
+
+    expect(addGate([savedGate], newGate)).toEqual([
+      {...savedGate, doorwayId: 'mk-62'},
+    ]);
+  });
+
+  it('keeps one number of both mosques as two gates', () => {
+    const makkahGate = createSavedGate(0, {doorwayId: 'mk-1', gateNumber: 1});
+    const madinahGate = createSavedGate(1, {doorwayId: 'md-1', gateNumber: 1});
+
+    expect(addGate([makkahGate], madinahGate)).toHaveLength(2);
+  });
 });

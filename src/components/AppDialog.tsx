@@ -1,10 +1,20 @@
 import {useEffect, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, ScrollView, StyleSheet} from 'react-native';
+import {
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
 import {Modal, Portal} from 'react-native-paper';
+import {useRegisterDialog} from '../contexts/DialogContext';
+import {useServices} from '../contexts/ServicesContext';
 import {radii, spacing} from '../utils/theme';
 import {AppText} from './AppText';
 import {cardStyles} from './Card';
+import {DoubleTapGuard} from './DoubleTapGuard';
+
+const MAX_HEIGHT_RATIO = 0.85;
 
 interface AppDialogProps {
   title: string;
@@ -25,7 +35,16 @@ export function AppDialog({
   children,
 }: AppDialogProps): ReactElement {
   const {t} = useTranslation();
+  const {screenReader} = useServices();
+  const registerDialog = useRegisterDialog();
+  // On iOS, Paper resolves a percentage against a wrapper of the dialog's own height.
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
+
   useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => registerDialog(), [registerDialog]);
+  useEffect(() => {
+    screenReader.announceMessage(title);
+  }, [screenReader, title]);
 
   return (
     <Portal>
@@ -33,7 +52,11 @@ export function AppDialog({
         visible
         onDismiss={onDismiss}
         overlayAccessibilityLabel={t('common.closeDialog')}
-        contentContainerStyle={[cardStyles.surface, styles.dialog]}>
+        contentContainerStyle={[
+          cardStyles.surface,
+          styles.dialog,
+          {maxHeight},
+        ]}>
         <ScrollView contentContainerStyle={styles.content}>
           <AppText role="heading" variant="subtitle" isCentered>
             {title}
@@ -46,16 +69,13 @@ export function AppDialog({
           {children}
         </ScrollView>
       </Modal>
+      <DoubleTapGuard />
     </Portal>
   );
 }
 
 const styles = StyleSheet.create({
-  dialog: {
-    maxHeight: '90%',
-    marginHorizontal: spacing.md,
-    borderRadius: radii.hero,
-  },
+  dialog: {marginHorizontal: spacing.md, borderRadius: radii.hero},
   content: {padding: spacing.lg, gap: spacing.sm},
   message: {marginBottom: spacing.sm},
 });

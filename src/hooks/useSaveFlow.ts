@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useServices} from '../contexts/ServicesContext';
 import type {Gate} from '../model/gate';
 import {listReplacementCandidates, type SavedGate} from '../model/savedGates';
@@ -30,6 +30,7 @@ export function useSaveFlow(): SaveFlow {
   const [pendingRequest, setPendingRequest] = useState<SaveRequest | null>(
     null,
   );
+  const isSaving = useRef(false);
 
   function listCandidates(gate: Gate): SavedGate[] {
     return listReplacementCandidates(savedGates, gate, isPro);
@@ -39,8 +40,17 @@ export function useSaveFlow(): SaveFlow {
     request: SaveRequest,
     replacedGateId?: string,
   ): Promise<void> {
+    // During a write `savedGates` is stale, so a second save could pass the limit.
+    if (isSaving.current) {
+      return;
+    }
+    isSaving.current = true;
     setPendingRequest(null);
-    if (await tryWrite(savedGateService.saveGate(request, replacedGateId))) {
+    const isSaved = await tryWrite(
+      savedGateService.saveGate(request, replacedGateId),
+    );
+    isSaving.current = false;
+    if (isSaved) {
       haptics.triggerSuccess();
       returnHome();
     }

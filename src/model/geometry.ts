@@ -12,6 +12,7 @@ import {
 export {computeDistanceM};
 
 const MOSQUE_RADIUS_M = 600;
+const CITY_RADIUS_M = 30_000;
 
 const COMPASS_DIRECTIONS = [
   'north',
@@ -64,12 +65,23 @@ export function getMosqueCentre(mosque: Mosque): Coordinates {
   return {lat: mosque.centreLat, lng: mosque.centreLng};
 }
 
-/** The mosque whose centre is within 600 m of `coordinates`, if any. */
-export function findMosqueAt(coordinates: Coordinates): MosqueId | null {
+function findMosqueWithin(
+  coordinates: Coordinates,
+  radiusM: number,
+): MosqueId | null {
   const mosque = MOSQUES.find(
     candidate =>
-      computeDistanceM(coordinates, getMosqueCentre(candidate)) <=
-      MOSQUE_RADIUS_M,
+      computeDistanceM(coordinates, getMosqueCentre(candidate)) <= radiusM,
   );
   return mosque?.id ?? null;
+}
+
+/** The mosque whose centre is within 600 m of `coordinates`, if any. */
+export function findMosqueAt(coordinates: Coordinates): MosqueId | null {
+  return findMosqueWithin(coordinates, MOSQUE_RADIUS_M);
+}
+
+/** The mosque of the city that `coordinates` are in, if any. */
+export function findCityMosque(coordinates: Coordinates): MosqueId | null {
+  return findMosqueWithin(coordinates, CITY_RADIUS_M);
 }

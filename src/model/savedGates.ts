@@ -1,6 +1,10 @@
-import {findDoorway} from '@gate-finder/common/gates';
 import {z} from 'zod';
-import type {Gate} from './gate';
+import {
+  knownDoorwayIdSchema,
+  getMosqueId,
+  resolveDoorwayId,
+  type Gate,
+} from './gate';
 
 export const MAX_SAVED_GATE_COUNT = 10;
 
@@ -13,17 +17,19 @@ export const FLOORS = [
 ] as const;
 export type Floor = (typeof FLOORS)[number];
 
-export const savedGateSchema = z.object({
-  id: z.string(),
-  doorwayId: z.string().refine(id => findDoorway(id) !== undefined),
-  gateNumber: z.int().positive(),
-  savedAt: z.iso.datetime(),
-  method: z.enum(['scan', 'pick', 'link']),
-  active: z.boolean(),
-  floor: z.enum(FLOORS).nullable(),
-  shoeRack: z.string(),
-  photoFileName: z.string().nullable(),
-});
+export const savedGateSchema = z
+  .object({
+    id: z.string(),
+    doorwayId: knownDoorwayIdSchema,
+    gateNumber: z.int().positive(),
+    savedAt: z.iso.datetime(),
+    method: z.enum(['scan', 'pick', 'link']),
+    active: z.boolean(),
+    floor: z.enum(FLOORS).nullable(),
+    shoeRack: z.string(),
+    photoFileName: z.string().nullable(),
+  })
+  .transform(gate => ({...gate, doorwayId: resolveDoorwayId(gate)}));
 
 export type SavedGate = z.infer<typeof savedGateSchema>;
 export type SaveMethod = SavedGate['method'];
@@ -36,13 +42,15 @@ export function findActiveGate(savedGates: SavedGate[]): SavedGate | null {
   return savedGates.find(savedGate => savedGate.active) ?? null;
 }
 
-export function findSameGate(
+/** An unmapped gate is the same gate whichever doorway it is tied to. */
+function findSameGate(
   savedGates: SavedGate[],
   gate: Gate,
 ): SavedGate | undefined {
   return savedGates.find(
-    ({doorwayId, gateNumber}) =>
-      doorwayId === gate.doorwayId && gateNumber === gate.gateNumber,
+    savedGate =>
+      savedGate.gateNumber === gate.gateNumber &&
+      getMosqueId(savedGate) === getMosqueId(gate),
   );
 }
 
@@ -84,7 +92,7 @@ export function addGate(
 ): SavedGate[] {
   const sameGate = findSameGate(savedGates, newGate);
   const firstGate = sameGate
-    ? {...sameGate, savedAt: newGate.savedAt}
+    ? {...sameGate, doorwayId: newGate.doorwayId, savedAt: newGate.savedAt}
     : newGate;
   const otherGates = savedGates.filter(savedGate => savedGate !== sameGate);
   return activateGate([firstGate, ...otherGates], firstGate.id);

@@ -1,4 +1,3 @@
-import {getDoorway} from '@gate-finder/common/gates';
 import type {StaticScreenProps} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -10,7 +9,11 @@ import {GateCard} from '../components/gates/GateCard';
 import {Screen} from '../components/layout/Screen';
 import {useServices} from '../contexts/ServicesContext';
 import {useShowMessage} from '../contexts/SnackbarContext';
-import {formatGateLabel, formatMosqueName} from '../i18n/formatGate';
+import {
+  formatCityName,
+  formatGateLabel,
+  formatMosqueName,
+} from '../i18n/formatGate';
 import type {Gate} from '../model/gate';
 import {formatGateLink} from '../model/gateLink';
 import {colors, radii, spacing} from '../utils/theme';
@@ -30,7 +33,7 @@ export function ShareGateScreen({route}: ShareGateScreenProps): ReactElement {
     const sentence = t('gates.share.message', {
       gate: formatGateLabel(t, gate),
       mosque: formatMosqueName(t, gate),
-      city: t(`gates.city.${getDoorway(gate.doorwayId).mosqueId}`),
+      city: formatCityName(t, gate),
     });
     sharing
       .shareText(`${sentence}\n${link}`)

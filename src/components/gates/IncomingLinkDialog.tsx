@@ -1,22 +1,17 @@
-import {useEffect, useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useServices} from '../../contexts/ServicesContext';
+import {useIncomingLink} from '../../hooks/useIncomingLink';
 import {useSaveFlow} from '../../hooks/useSaveFlow';
-import {parseGateLink, type GateLinkResult} from '../../model/gateLink';
 import {AppButton} from '../AppButton';
 import {AppDialog} from '../AppDialog';
-import {GateCard} from './GateCard';
 import {ReplaceGateDialog} from './ReplaceGateDialog';
+import {SaveGateDialog} from './SaveGateDialog';
 
 /** Asks before it saves the gate of an opened link, and explains a link that fails. */
 export function IncomingLinkDialog(): ReactElement {
   const {t} = useTranslation();
-  const {links} = useServices();
+  const {link, dismissLink} = useIncomingLink();
   const saveFlow = useSaveFlow();
-  const [link, setLink] = useState<GateLinkResult | null>(null);
-  const closeDialog = (): void => setLink(null);
-
-  useEffect(() => links.subscribe(url => setLink(parseGateLink(url))), [links]);
 
   if (link === null) {
     return <ReplaceGateDialog saveFlow={saveFlow} />;
@@ -26,26 +21,20 @@ export function IncomingLinkDialog(): ReactElement {
       <AppDialog
         title={t('gates.link.failedTitle')}
         message={t(`gates.link.${link.kind}`)}
-        onDismiss={closeDialog}>
-        <AppButton label={t('common.ok')} onPress={closeDialog} />
+        onDismiss={dismissLink}>
+        <AppButton label={t('common.ok')} onPress={dismissLink} />
       </AppDialog>
     );
   }
   return (
-    <AppDialog title={t('gates.link.saveTitle')} onDismiss={closeDialog}>
-      <GateCard gate={link.gate} />
-      <AppButton
-        label={t('common.save')}
-        onPress={() => {
-          closeDialog();
-          saveFlow.requestSave({gate: link.gate, method: 'link'});
-        }}
-      />
-      <AppButton
-        variant="secondary"
-        label={t('common.cancel')}
-        onPress={closeDialog}
-      />
-    </AppDialog>
+    <SaveGateDialog
+      title={t('gates.link.saveTitle')}
+      gate={link.gate}
+      onSave={() => {
+        dismissLink();
+        saveFlow.requestSave({gate: link.gate, method: 'link'});
+      }}
+      onCancel={dismissLink}
+    />
   );
 }

@@ -1,5 +1,5 @@
-import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {useNavigation, useNavigationState} from '@react-navigation/native';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {SaveFlow} from '../../hooks/useSaveFlow';
 import {formatGateLabel} from '../../i18n/formatGate';
@@ -7,19 +7,27 @@ import {MAX_SAVED_GATE_COUNT} from '../../model/savedGates';
 import {AppButton} from '../AppButton';
 import {AppDialog} from '../AppDialog';
 import {SavedGateRow} from './SavedGateRow';
+import {SaveGateDialog} from './SaveGateDialog';
 
 interface ReplaceGateDialogProps {
   saveFlow: SaveFlow;
 }
 
-/** Confirms replacing a free user's gate, or asks a paid user which of ten to replace. */
+/**
+ * Confirms replacing a free user's gate, or asks a paid user which of ten to
+ * replace. After "Keep both", it asks again when the paywall closes.
+ */
 export function ReplaceGateDialog({
   saveFlow,
 }: ReplaceGateDialogProps): ReactElement | null {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const [hasOpenedPaywall, setHasOpenedPaywall] = useState(false);
+  const isPaywallFocused = useNavigationState(
+    ({routes, index}) => routes[index].name === 'Paywall',
+  );
   const {pendingRequest, listCandidates, confirmSave, cancelSave} = saveFlow;
-  if (pendingRequest === null) {
+  if (pendingRequest === null || (hasOpenedPaywall && isPaywallFocused)) {
     return null;
   }
 
@@ -33,7 +41,17 @@ export function ReplaceGateDialog({
     />
   );
 
-  if (candidates.length !== 1) {
+  if (candidates.length === 0) {
+    return (
+      <SaveGateDialog
+        title={t('gates.saveNumber', {number: pendingRequest.gate.gateNumber})}
+        gate={pendingRequest.gate}
+        onSave={() => confirmSave(pendingRequest)}
+        onCancel={cancelSave}
+      />
+    );
+  }
+  if (candidates.length > 1) {
     return (
       <AppDialog
         title={t('gates.chooseReplacementTitle')}
@@ -73,7 +91,7 @@ export function ReplaceGateDialog({
         icon="star"
         label={t('gates.keepBoth')}
         onPress={() => {
-          cancelSave();
+          setHasOpenedPaywall(true);
           navigation.navigate('Paywall');
         }}
       />

@@ -6,6 +6,7 @@ import {useSetManualPosition} from '../../hooks/useSetManualPosition';
 import {formatGateNumbers, formatNumberedName} from '../../i18n/formatGate';
 import {colors, radii, spacing} from '../../utils/theme';
 import {AppText} from '../AppText';
+import {DoubleTapGuard} from '../DoubleTapGuard';
 import {GateBadge} from '../gates/GateBadge';
 import {Touchable} from '../Touchable';
 
@@ -50,6 +51,7 @@ export function NextGateButtons({doorways}: NextGatesProps): ReactElement {
             <GateBadge gateNumbers={doorway.gateNumbers} />
           </Touchable>
         ))}
+        <DoubleTapGuard key={doorways[0].id} />
       </View>
       <AppText variant="caption" color="textSecondary" isCentered>
         {t('guidance.tapWhenReached')}

@@ -1,17 +1,16 @@
 import {LANGUAGES} from '@gate-finder/common/api';
-import {findDoorway} from '@gate-finder/common/gates';
 import {z} from 'zod';
+import {knownDoorwayIdSchema} from '../../model/gate';
 import {savedGateSchema, type SavedGate} from '../../model/savedGates';
 import type {StoreDefinition} from './store';
 
 const settingsSchema = z.object({language: z.enum(LANGUAGES).nullable()});
 
 const manualPositionSchema = z
-  .object({
-    doorwayId: z.string().refine(id => findDoorway(id) !== undefined),
-    timestampMs: z.number(),
-  })
+  .object({doorwayId: knownDoorwayIdSchema, timestampMs: z.number()})
   .nullable();
+
+const incomingLinkSchema = z.object({url: z.string()}).nullable();
 
 const settings: StoreDefinition<z.infer<typeof settingsSchema>> = {
   key: 'settings',
@@ -35,4 +34,17 @@ const manualPosition: StoreDefinition<z.infer<typeof manualPositionSchema>> = {
   defaultValue: null,
 };
 
-export const gateStoreDefinitions = {settings, savedGates, manualPosition};
+/** An opened link that the user has not answered yet. */
+const incomingLink: StoreDefinition<z.infer<typeof incomingLinkSchema>> = {
+  key: 'incomingLink',
+  version: 1,
+  schema: incomingLinkSchema,
+  defaultValue: null,
+};
+
+export const gateStoreDefinitions = {
+  settings,
+  savedGates,
+  manualPosition,
+  incomingLink,
+};
