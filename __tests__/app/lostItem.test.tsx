@@ -152,6 +152,18 @@ describe('a paid user', () => {
     ]);
   });
 
+  it('leaves a match unseen when it arrives behind another screen', async () => {
+    await receiveMatch();
+    await setOnline(services, false);
+    await pressControl(/^1 new match/);
+    await pressControl(/^Shoes · Black, King Fahd/);
+
+    server.addFoundItem();
+    await setOnline(services, true);
+
+    expect(server.state.alerts).toMatchObject([{seen: false}, {seen: true}]);
+  });
+
   it('does not reopen a resolved item by editing it', async () => {
     await postLostItem();
     await pressControl('My posts');

@@ -3,6 +3,7 @@ import {useEffect, useMemo} from 'react';
 import {useLostAndFound} from '../contexts/LostAndFoundProvider';
 import {useStores} from '../contexts/StoresContext';
 import {isExpired} from '../model/items/feed';
+import {useIsScreenVisible} from './useIsScreenVisible';
 import {useObservable} from './useObservable';
 import {usePagedList, type ListView} from './usePagedList';
 
@@ -26,7 +27,9 @@ export function useMatches(
   const view = usePagedList(list, cached, matchCount);
 
   const isShowingCache =
-    view.status === 'refreshFailed' && view.items === cached?.items;
+    useIsScreenVisible() &&
+    view.status === 'refreshFailed' &&
+    view.items === cached?.items;
   useEffect(() => {
     if (isShowingCache) {
       alertService.markAlertsSeen(cached.items);

@@ -8,7 +8,7 @@ import {AppButton} from '../components/AppButton';
 import {EmptyState} from '../components/EmptyState';
 import {NO_SCROLL_ANCHOR} from '../components/feed/PagedCardList';
 import {Screen} from '../components/layout/Screen';
-import {NotificationsOffBanner} from '../components/posts/NotificationsOffBanner';
+import {AlertsOffBanner} from '../components/posts/AlertsOffBanner';
 import {OwnPostCard} from '../components/posts/OwnPostCard';
 import {useLostAndFound} from '../contexts/LostAndFoundProvider';
 import {useIsScreenVisible} from '../hooks/useIsScreenVisible';
@@ -65,7 +65,7 @@ export function MyPostsScreen(): ReactElement {
         ListHeaderComponent={
           <View style={styles.header}>
             {posts.some(({item}) => item.status === 'open') && (
-              <NotificationsOffBanner />
+              <AlertsOffBanner />
             )}
           </View>
         }

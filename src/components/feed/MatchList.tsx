@@ -7,7 +7,7 @@ import {useNowMs} from '../../hooks/useNowMs';
 import {createFoundPost, createLostPost} from '../../model/items/posts';
 import {Card} from '../Card';
 import {EmptyState} from '../EmptyState';
-import {NotificationsOffBanner} from '../posts/NotificationsOffBanner';
+import {AlertsOffBanner} from '../posts/AlertsOffBanner';
 import {PostSummary} from '../posts/PostSummary';
 import type {BadgeName} from '../posts/StatusBadge';
 import {FoundCard} from './FoundCard';
@@ -41,7 +41,7 @@ export function MatchList({lostItem}: MatchListProps): ReactElement {
           <Card>
             <PostSummary post={createLostPost(lostItem)} nowMs={nowMs} />
           </Card>
-          <NotificationsOffBanner />
+          <AlertsOffBanner />
         </>
       }
       emptyState={

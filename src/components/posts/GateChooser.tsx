@@ -3,6 +3,7 @@ import {
   type Doorway,
   type MosqueId,
 } from '@gate-finder/common/gates';
+import {useIsFocused} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Modal} from 'react-native';
@@ -30,6 +31,8 @@ export function GateChooser({
   onClose,
 }: GateChooserProps): ReactElement {
   const {t} = useTranslation();
+  // A pressed notification can open another screen, which the modal would cover.
+  const isFocused = useIsFocused();
   const positionState = useStablePosition();
   const {position} = positionState;
   const [mosqueId, setMosqueId] = useState(initialMosqueId);
@@ -41,6 +44,7 @@ export function GateChooser({
 
   return (
     <Modal
+      visible={isFocused}
       statusBarTranslucent
       navigationBarTranslucent
       onRequestClose={onClose}>
