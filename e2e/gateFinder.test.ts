@@ -157,15 +157,18 @@ describe('offline', () => {
 describe('a double tap', () => {
   it('on a link’s Save does not confirm the replacement under it', async () => {
     const phone = await openPhone({isOnline: false});
+    const {page} = phone;
     await pickGate(phone, '79');
-    await phone.openLink('gatefinder://gate/makkah/100');
+    await phone.openLink('gatefinder://gate/makkah/84');
 
-    await phone.page
-      .getByRole('button', {name: 'Save', exact: true})
-      .dblclick({position: {x: 100, y: 8}});
+    // With timers paused, the two taps are a double tap however slow the run is.
+    await page.clock.pauseAt(Date.now() + 60_000);
+    await pressButton(phone, 'Save');
+    await page.getByRole('button', {name: 'Replace'}).click({force: true});
+    await page.clock.resume();
     await pressButton(phone, 'Cancel');
 
     await waitForText(phone, 'King Fahd Gate');
-    expect(await phone.page.getByText('King Abdullah Gate').count()).toBe(0);
+    expect(await page.getByText('Gate 84', {exact: true}).count()).toBe(0);
   });
 });

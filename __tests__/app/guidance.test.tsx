@@ -1,7 +1,7 @@
-import {getDoorway, getMosque} from '@gate-finder/common/gates';
+import {getDoorway} from '@gate-finder/common/gates';
 import {screen} from '@testing-library/react-native';
 import {createFakeLayoutDirection} from '../../dev/fakes/createFakeLayoutDirection';
-import {getMosqueCentre} from '../../src/model/geometry';
+import {KAABA_COORDINATES} from '../../src/model/routing/kaaba';
 import {
   createSavedGate,
   createTestServices,
@@ -11,7 +11,6 @@ import {
 import {renderGuidance} from '../support/renderGuidance';
 
 const GATE_79 = getDoorway('mk-79');
-const KAABA = getMosqueCentre(getMosque('makkah'));
 
 /** The sweep flag of an SVG arc is 1 for clockwise. */
 function getArrowSweepFlag() {
@@ -115,7 +114,7 @@ describe('the dial', () => {
   });
 
   it('tells a user near the Kaaba to keep moving with the crowd', async () => {
-    await emitFix(await renderGuidance(), KAABA);
+    await emitFix(await renderGuidance(), KAABA_COORDINATES);
 
     expect(
       screen.getByText(/^When you finish, keep moving with the crowd/),
@@ -125,7 +124,10 @@ describe('the dial', () => {
   });
 
   it('names the gate that the route from the Kaaba starts at', async () => {
-    await emitFix(await renderGuidance(), {...KAABA, lat: KAABA.lat + 0.0003});
+    await emitFix(await renderGuidance(), {
+      ...KAABA_COORDINATES,
+      lat: KAABA_COORDINATES.lat + 0.0003,
+    });
 
     expect(screen.getByText('from Gate 45')).toBeVisible();
   });

@@ -61,6 +61,14 @@ describe('Scan', () => {
     expect(screen.getByText('Prophet’s Mosque')).toBeVisible();
   });
 
+  it('blocks a double tap on a mosque from confirming the match', async () => {
+    await readSign(await openScan({doorwayId: null}), '21');
+
+    await pressControl('Madinah');
+
+    expect(screen.getByTestId('double-tap-guard')).toBeOnTheScreen();
+  });
+
   it('offers only the list for text that is not a gate sign', async () => {
     await readSign(await openScan(), 'TOILETS 3');
 

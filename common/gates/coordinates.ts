@@ -10,7 +10,7 @@ export function toRadians(degrees: number): number {
   return degrees * RADIANS_PER_DEGREE;
 }
 
-export function toDegrees(radians: number): number {
+function toDegrees(radians: number): number {
   return radians / RADIANS_PER_DEGREE;
 }
 

@@ -117,18 +117,20 @@ function formatRouteNotes(
   return notes;
 }
 
+function createText(
+  headline: string,
+  instruction: string,
+  notes: string[] = [],
+): GuidanceText {
+  return {headline, instruction, notes};
+}
+
 export function formatGuidance(
   t: TFunction,
   guidance: Guidance,
   gate: Gate,
   locationAccess: PermissionStatus,
 ): GuidanceText {
-  const createText = (
-    headline: string,
-    instruction: string,
-    notes: string[] = [],
-  ): GuidanceText => ({headline, instruction, notes});
-
   switch (guidance.state) {
     case 'positionUnknown':
       return createText(

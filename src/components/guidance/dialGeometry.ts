@@ -3,7 +3,7 @@ export const DIAL_VIEW_BOX = '-156 -150 312 300';
 export const RING_RADIUS = 114;
 export const RING_WIDTH = 14;
 
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useSignScanner} from '../../hooks/useSignScanner';
 import {createGate, type Gate} from '../../model/gate';
 import {AppButton} from '../AppButton';
+import {DoubleTapGuard} from '../DoubleTapGuard';
 import {EmptyState} from '../EmptyState';
 import {GateCard} from '../gates/GateCard';
 import {Viewfinder} from './Viewfinder';
@@ -90,6 +91,7 @@ export function ScanPanel({
           <GateCard gate={gate} />
           {renderConfirmation(gate)}
           {rescanButton}
+          <DoubleTapGuard />
         </EmptyState>
       );
     }
