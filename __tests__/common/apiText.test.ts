@@ -20,6 +20,24 @@ describe('noteSchema', () => {
     'size 42.Left with the guard',
     'wallet.ID card inside',
     'Rp 1.000.000',
+    'Dompet berisi Rp 10.000.000',
+    'gates 84, 83, 82, 81',
+    'pintu 339/338/337',
+    'الأبواب ٩٠، ٨٩، ٨٨، ٨٧',
+    '500, 200, 100, 50 riyal notes',
+    'فيها ٥٠٠ + ١٠٠ + ٥٠ ريال',
+    'حقيبة حج ١٤٤٨ - ٢٠٢٧',
+    'Umre 2026/2027 yazılı çanta',
+    '۱۵۔۰۵۔۲۰۲۷ کو ملا',
+    '١٥\\٠٥\\٢٠٢٧',
+    '15 / 05 / 2027',
+    '07-01-2027 14:30',
+    'çanta.sağ tarafta',
+    'kapıda.meşin cüzdan',
+    'Black wallet.Info desk has it',
+    'passport.UK cover',
+    'dompet.KTP/SIM ada',
+    'found@gate79.Left with the guard',
     'first line\nsecond line',
   ])('accepts %j', note => {
     expect(getErrorCodes(noteSchema, note)).toEqual([]);
@@ -37,6 +55,12 @@ describe('noteSchema', () => {
     '０５５１２３４５６７',
     '055\u200b123\u200b4567',
     '07/01/2027 0551234567',
+    '٠٥٥ـ١٢٣ـ٤٥٦٧',
+    '0532 12 11 2012',
+    '+62 21 55 2034 11',
+    '0532 123 12.34',
+    '55 123 345',
+    '055, 123, 4567',
   ])('rejects the phone number in %j', note => {
     expect(getErrorCodes(noteSchema, note)).toEqual([
       'textContainsPhoneNumber',
@@ -71,6 +95,11 @@ describe('noteSchema', () => {
     'name@example.test',
     'ｅｘａｍｐｌｅ．ｃｏｍ',
     'example\u200b.com',
+    'EXAMPLE.NET',
+    'Wa.Me/abc',
+    'contoh.id',
+    'مثال.com',
+    'example۔com',
   ])('rejects the link in %j', note => {
     expect(getErrorCodes(noteSchema, note)).toEqual(['textContainsLink']);
   });
