@@ -43,4 +43,3 @@ export type AlertPage = z.infer<typeof alertPageSchema>;
  * every alert of that lost item and answers 204.
  */
 export const updateAlertSchema = z.object({seen: z.boolean()});
-export type UpdateAlertRequest = z.input<typeof updateAlertSchema>;

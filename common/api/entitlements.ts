@@ -4,7 +4,7 @@ import {STORE_PLATFORMS} from './constants';
 /** Body of `POST /entitlements/verify`. */
 export const verifyReceiptRequestSchema = z.object({
   platform: z.enum(STORE_PLATFORMS),
-  /** iOS: the signed transaction (JWS). Android: a `PlayReceipt` as JSON. */
+  /** iOS: the signed transaction (JWS). Android: JSON of `playReceiptSchema`. */
   receipt: z
     .string()
     .min(1)
@@ -19,7 +19,6 @@ export const playReceiptSchema = z.object({
   /** Base64. */
   signature: z.string(),
 });
-export type PlayReceipt = z.infer<typeof playReceiptSchema>;
 
 /**
  * `isPro` is false only when the store's own signature shows that the receipt

@@ -1,13 +1,11 @@
 import {z} from 'zod';
 
 /** A text field's schema reports one of these as its issue's `message`. */
-export const TEXT_ERROR_CODES = [
-  'textTooLong',
-  'textContainsLink',
-  'textContainsPhoneNumber',
-  'textContainsInvalidCharacter',
-] as const;
-export type TextErrorCode = (typeof TEXT_ERROR_CODES)[number];
+export type TextErrorCode =
+  | 'textTooLong'
+  | 'textContainsLink'
+  | 'textContainsPhoneNumber'
+  | 'textContainsInvalidCharacter';
 
 export const HTTP_STATUS_BY_ERROR_CODE = {
   invalidRequest: 400,
@@ -42,16 +40,11 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
 } as const;
 export type ErrorCode = keyof typeof HTTP_STATUS_BY_ERROR_CODE;
 
-export const ERROR_CODES = Object.keys(
-  HTTP_STATUS_BY_ERROR_CODE,
-) as ErrorCode[];
-
 export function isErrorCode(value: unknown): value is ErrorCode {
-  return ERROR_CODES.some(code => code === value);
+  return Object.keys(HTTP_STATUS_BY_ERROR_CODE).some(code => code === value);
 }
 
 /** `code` is any string, since a newer server may add codes: see `isErrorCode`. */
 export const errorResponseSchema = z.object({
   error: z.object({code: z.string(), message: z.string()}),
 });
-export type ErrorResponse = z.infer<typeof errorResponseSchema>;

@@ -54,5 +54,8 @@ export const doorwayIdSchema = z.string().regex(/^[a-z0-9-]{1,32}$/);
 
 /** An ISO 8601 time with `Z` or an offset, from 1970 on. */
 export const timestampSchema = z.iso
-  .datetime({offset: true})
+  .datetime({
+    offset: true,
+    error: 'Expected a time such as 2027-05-14T18:30:00Z. In a URL, + is %2B',
+  })
   .refine(timestamp => Date.parse(timestamp) >= 0, 'Must not be before 1970');

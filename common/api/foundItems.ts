@@ -70,8 +70,6 @@ export type FoundItemPage = z.infer<typeof foundItemPageSchema>;
 export const createReportSchema = z.object({
   reason: z.enum(REPORT_REASONS).default('other'),
 });
-export type CreateReportRequest = z.input<typeof createReportSchema>;
 
 /** Body of `POST /users/me/blocks`, which answers 204. */
 export const createBlockSchema = z.object({foundItemId: idSchema});
-export type CreateBlockRequest = z.input<typeof createBlockSchema>;

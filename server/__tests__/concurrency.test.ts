@@ -1,6 +1,12 @@
+import {randomUUID} from 'node:crypto';
+import {runTransaction} from '../src/database/pool';
+import {insertPhoto} from '../src/photos/queries';
 import {expectError, ITEM_FIELDS} from './support/apiClient';
-import {pauseItemCommits} from './support/databaseFaults';
-import {setUpTestServer} from './support/testServer';
+import {
+  pauseItemCommits,
+  waitForBlockedQueries,
+} from './support/databaseFaults';
+import {DAY_MS, setUpTestServer} from './support/testServer';
 
 const server = setUpTestServer({environment: {DATABASE_POOL_SIZE: '1'}});
 
@@ -30,4 +36,18 @@ it('answers 401 to a post whose account is deleted after authentication', async 
 
   await Promise.all([earlierPost, deletion]);
   expectError(await laterPost, 401, 'unauthorized');
+});
+
+it('deletes a photo whose insert overlaps the deletion of its account', async () => {
+  const user = await server.signIn();
+  const {matchingPool, config} = server.context;
+  const expiresAt = new Date(server.getTimestamp(DAY_MS));
+  let deletion;
+  await runTransaction(matchingPool, async client => {
+    await insertPhoto(client, {id: randomUUID(), ownerId: user.id, expiresAt});
+    deletion = user.delete('/users/me').expect(204).then();
+    await waitForBlockedQueries(config.DATABASE_URL, 1);
+  });
+  await deletion;
+  expect(await server.listRows('photos')).toEqual([]);
 });

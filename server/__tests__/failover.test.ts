@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import path from 'node:path';
 import {createPlaySigner} from '../../dev/server/createPlaySigner';
+import {createTestStorage} from '../../dev/server/createTestStorage';
 import {startServerProcess} from '../../dev/server/startServerProcess';
 import {
   createClient,
@@ -14,7 +15,6 @@ import {
   terminateServerConnections,
 } from './support/databaseFaults';
 import {createImage} from './support/images';
-import {createTestStorage} from '../../dev/server/createTestStorage';
 import {waitUntil} from './support/waitUntil';
 
 const FINDER_COUNT = 8;

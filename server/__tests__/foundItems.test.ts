@@ -73,6 +73,20 @@ describe('GET /found', () => {
   });
 });
 
+describe('GET /found/:id', () => {
+  it("returns another user's item", async () => {
+    const item = await finder.postFound({note: 'الرف 12'});
+    await viewer.get(`/found/${item.id}`).expect(200, {...item, isOwn: false});
+  });
+
+  it('still returns an item that was returned to its owner', async () => {
+    const item = await finder.postFound();
+    await finder.patch(`/found/${item.id}`, {status: 'returned'}).expect(200);
+    const {body} = await viewer.get(`/found/${item.id}`);
+    expect(body.status).toBe('returned');
+  });
+});
+
 describe('POST /found', () => {
   it.each([
     '👟'.repeat(140),
@@ -127,17 +141,22 @@ describe('PATCH /found/:id', () => {
 });
 
 describe('DELETE /found/:id', () => {
-  it("removes the item from another user's feed (acceptance check 12)", async () => {
+  it("removes the item from another user's feed", async () => {
     const item = await finder.postFound();
     expect(getIds(await viewer.listFound())).toEqual([item.id]);
     await finder.delete(`/found/${item.id}`).expect(204);
     expect(await viewer.listFound()).toEqual([]);
   });
 
-  it('erases the note and the photo files', async () => {
+  it('erases the note', async () => {
     const item = await finder.postFound({note: 'Rack 12'});
     await finder.delete(`/found/${item.id}`).expect(204);
     expect(await server.listRows('found_items')).toMatchObject([{note: ''}]);
+  });
+
+  it('deletes the photo files', async () => {
+    const item = await finder.postFound();
+    await finder.delete(`/found/${item.id}`).expect(204);
     expect(await server.listPhotoFiles()).toEqual([]);
   });
 

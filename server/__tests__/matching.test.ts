@@ -24,7 +24,7 @@ async function listScores() {
   return (await owner.listAlerts()).map(alert => alert.score);
 }
 
-it('alerts the owner to black shoes at an adjacent gate (acceptance check 8)', async () => {
+it('alerts the owner to black shoes at an adjacent gate', async () => {
   const lost = await owner.postLost({category: 'shoes', colour: 'black'});
   const found = await finder.postFound({
     category: 'shoes',

@@ -87,12 +87,20 @@ describe("the operator's command", () => {
     },
   );
 
-  it('removes one item with its photo and alert', async () => {
-    const otherItem = await poster.postFound({category: 'bag'});
+  it('removes only the named item from the feed', async () => {
+    const otherItem = await poster.postFound();
     await runCommand('remove', item.id);
     expect(getIds(await viewer.listFound())).toEqual([otherItem.id]);
+  });
+
+  it("withdraws a removed item's alert", async () => {
+    await runCommand('remove', item.id);
     expect(await viewer.listAlerts()).toEqual([]);
-    await viewer.get(`/photos/${item.photoId}`).expect(404);
+  });
+
+  it("stops serving a removed item's photo", async () => {
+    await runCommand('remove', item.id);
+    expectError(await viewer.get(`/photos/${item.photoId}`), 404, 'notFound');
   });
 
   it('prevents the poster from restoring a removed item', async () => {
@@ -119,8 +127,11 @@ describe('a banned poster', () => {
     await runCommand('ban', item.id);
   });
 
-  it('loses every found item and photo', async () => {
+  it('loses every found item', async () => {
     expect(await viewer.listFound()).toEqual([]);
+  });
+
+  it('loses every photo file', async () => {
     expect(await server.listPhotoFiles()).toEqual([]);
   });
 

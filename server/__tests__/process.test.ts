@@ -1,16 +1,18 @@
 import {execFile} from 'node:child_process';
 import {randomUUID} from 'node:crypto';
-import {readFile} from 'node:fs/promises';
+import {readFile, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {promisify} from 'node:util';
+import {createTestStorage} from '../../dev/server/createTestStorage';
+import {replaceDatabaseName} from '../../dev/server/databaseAdmin';
 import {startServerProcess} from '../../dev/server/startServerProcess';
-import {expectError, signIn} from './support/apiClient';
+import {expectError, ITEM_FIELDS, signIn} from './support/apiClient';
+import {createAppStoreSigner} from './support/appStoreSigner';
 import {
   pauseItemCommits,
   setConnectionsAllowed,
   terminateServerConnections,
 } from './support/databaseFaults';
-import {createTestStorage} from '../../dev/server/createTestStorage';
 import {waitUntil} from './support/waitUntil';
 
 let storage;
@@ -37,11 +39,32 @@ async function startServer(environment = {}) {
 
 it.each([
   ['DATABASE_URL', ''],
+  ['PHOTO_DIRECTORY', 'package.json'],
   ['PLAY_PUBLIC_KEY', 'AAAA'],
 ])('exits and names %s when its value is %j', async (name, value) => {
   await expect(startServer({[name]: value})).rejects.toThrow(
     new RegExp(`exited with code 1.*Invalid configuration. ${name}`, 's'),
   );
+});
+
+it('exits and names DATABASE_URL when the database does not exist', async () => {
+  const DATABASE_URL = replaceDatabaseName(
+    storage.environment.DATABASE_URL,
+    'gate_finder_absent',
+  );
+  await expect(startServer({DATABASE_URL})).rejects.toThrow(
+    /exited with code 1.*Invalid configuration. DATABASE_URL.*gate_finder_absent/s,
+  );
+});
+
+it('verifies a receipt with the root at APP_STORE_ROOT_CERTIFICATE_PATH', async () => {
+  const {rootDer, createReceipt} = await createAppStoreSigner();
+  const rootPath = path.join(storage.directory, 'root.cer');
+  await writeFile(rootPath, rootDer);
+  const server = await startServer({APP_STORE_ROOT_CERTIFICATE_PATH: rootPath});
+  const user = await signIn(server.url);
+  const {body} = await user.verifyReceipt('ios', await createReceipt());
+  expect(body).toEqual({isPro: true});
 });
 
 it('finishes a request in flight before it exits on SIGTERM', async () => {
@@ -95,6 +118,21 @@ describe('with only the required configuration', () => {
       'private-receipt',
     ];
     expect(await server.readLog()).not.toMatch(new RegExp(secrets.join('|')));
+  });
+
+  it('logs a request that the client abandoned', async () => {
+    const photoId = await user.uploadPhoto();
+    const pause = await pauseItemCommits(storage.environment.DATABASE_URL);
+    const request = user.post('/found', {...ITEM_FIELDS, photoId});
+    request.end(() => {});
+    await pause.waitForBlockedRequests(1);
+    request.abort();
+    await waitUntil(async () =>
+      (await server.readLog()).includes('Request aborted'),
+    ).finally(pause.resume);
+    expect(await server.readLog()).toMatch(
+      /"route":"\/found","durationMs":\d+,"msg":"Request aborted"/,
+    );
   });
 
   it('fails /health only while the database is unreachable', async () => {

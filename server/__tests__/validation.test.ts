@@ -121,6 +121,22 @@ it.each([
   expectError(await user.get(path), 400, 'invalidRequest');
 });
 
+it.each(['/found?mosqueId=&doorwayId=', '/alerts?since=', '/lost?limit='])(
+  'treats an empty parameter as absent in GET %s',
+  async path => {
+    const finder = await server.signIn();
+    await finder.postFound();
+    await user.postLost();
+    const {body} = await user.get(path).expect(200);
+    expect(body.items).toHaveLength(1);
+  },
+);
+
+it('names the cause when the + of a time offset is not URL-encoded', async () => {
+  const {body} = await user.get('/alerts?since=2027-05-14T18:30:00+03:00');
+  expect(body.error.message).toContain('%2B');
+});
+
 it('answers an unknown route with a JSON 404', async () => {
   expectError(await user.get('/unknown'), 404, 'notFound');
 });

@@ -18,10 +18,8 @@ const configSchema = z.object({
 });
 export type Config = z.infer<typeof configSchema>;
 
-export type Environment = Record<string, string | undefined>;
-
 /** An empty variable counts as unset. An error names variables, never values. */
-export function parseConfig(environment: Environment): Config {
+export function parseConfig(environment: NodeJS.Dict<string>): Config {
   const variables = Object.entries(environment).filter(([, value]) => value);
   const result = configSchema.safeParse(Object.fromEntries(variables));
   if (!result.success) {
@@ -31,4 +29,20 @@ export function parseConfig(environment: Environment): Config {
     throw new Error(`Invalid configuration. ${problems.join('. ')}`);
   }
   return result.data;
+}
+
+/** Runs the first use of a variable, and names the variable if that fails. */
+export async function checkVariable<Result>(
+  variableName: keyof Config,
+  firstUse: () => Result | Promise<Result>,
+): Promise<Result> {
+  try {
+    return await firstUse();
+  } catch (error) {
+    // A refused connection to a host with several addresses has only a code.
+    const {message, code} = error as NodeJS.ErrnoException;
+    throw new Error(
+      `Invalid configuration. ${variableName}: ${message || code}`,
+    );
+  }
 }

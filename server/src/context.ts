@@ -1,6 +1,6 @@
 import type {Pool} from 'pg';
 import type {Logger} from 'pino';
-import type {Config} from './config';
+import {checkVariable, type Config} from './config';
 import {createPool} from './database/pool';
 import type {ReceiptVerifiers} from './entitlements/receiptVerifier';
 import {createRateLimiters, type RateLimiters} from './http/rateLimits';
@@ -28,12 +28,15 @@ export async function createContext(
   receiptVerifiers: ReceiptVerifiers,
 ): Promise<AppContext> {
   const logger = createLogger(config.LOG_LEVEL);
-  const photoStore = await createPhotoStore(config.PHOTO_DIRECTORY);
+  const photoStore = await checkVariable('PHOTO_DIRECTORY', () =>
+    createPhotoStore(config.PHOTO_DIRECTORY),
+  );
   const pool = createPool(
     config.DATABASE_URL,
     config.DATABASE_POOL_SIZE,
     logger,
   );
+  await checkVariable('DATABASE_URL', () => pool.query('SELECT 1'));
   return {
     config,
     logger,

@@ -11,22 +11,23 @@ export function createLogger(level: string): Logger {
 }
 
 /**
- * Logs one line per response. It has the route pattern and not the URL, because
+ * Logs one line per request. It has the route pattern and not the URL, because
  * a photo's id grants access to it, and no header, body or client address.
  */
 export function createRequestLogger(logger: Logger): RequestHandler {
   return (request, response, next) => {
     const startMs = performance.now();
-    response.on('finish', () => {
+    response.on('close', () => {
+      const isAnswered = response.writableEnded;
       logger.info(
         {
           method: request.method,
           route: request.route?.path,
-          status: response.statusCode,
+          status: isAnswered ? response.statusCode : undefined,
           errorCode: response.locals.errorCode,
           durationMs: Math.round(performance.now() - startMs),
         },
-        'Request completed',
+        isAnswered ? 'Request completed' : 'Request aborted',
       );
     });
     next();

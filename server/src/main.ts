@@ -16,7 +16,7 @@ function waitForShutdownSignal(): Promise<string> {
 
 async function main(): Promise<void> {
   const config = parseConfig(process.env);
-  const receiptVerifiers = loadStoreVerifiers(config);
+  const receiptVerifiers = await loadStoreVerifiers(config);
   const context = await createContext(config, receiptVerifiers);
   blockUnusedImageDecoders();
   await runMigrations(config.DATABASE_URL);

@@ -8,12 +8,15 @@ import {
 } from '@peculiar/x509';
 import {SignJWT} from 'jose';
 
-const ALGORITHM = {name: 'ECDSA', namedCurve: 'P-256', hash: 'SHA-256'};
+// As in Apple's chain, the authorities use a larger curve than the leaf.
+const CA_ALGORITHM = {name: 'ECDSA', namedCurve: 'P-384', hash: 'SHA-384'};
+const LEAF_ALGORITHM = {name: 'ECDSA', namedCurve: 'P-256'};
 const ASN1_NULL = new Uint8Array([5, 0]);
 
 /** Every certificate is valid in 2024 only, so all have expired by now. */
 async function createCertificate({subject, issuer, isCa, oid}) {
-  const keys = await subtle.generateKey(ALGORITHM, true, ['sign', 'verify']);
+  const algorithm = isCa ? CA_ALGORITHM : LEAF_ALGORITHM;
+  const keys = await subtle.generateKey(algorithm, true, ['sign', 'verify']);
   const certificate = await X509CertificateGenerator.create({
     subject,
     issuer: issuer?.certificate.subject ?? subject,
@@ -21,7 +24,7 @@ async function createCertificate({subject, issuer, isCa, oid}) {
     notAfter: new Date('2024-12-31'),
     publicKey: keys.publicKey,
     signingKey: (issuer ?? keys).privateKey,
-    signingAlgorithm: ALGORITHM,
+    signingAlgorithm: CA_ALGORITHM,
     extensions: [
       new BasicConstraintsExtension(isCa),
       ...(oid ? [new Extension(oid, false, ASN1_NULL)] : []),

@@ -22,6 +22,17 @@ export function setConnectionsAllowed(databaseUrl, isAllowed) {
   );
 }
 
+export async function waitForBlockedQueries(databaseUrl, queryCount) {
+  const client = new Client(databaseUrl);
+  await client.connect();
+  await waitUntil(async () => {
+    const {rowCount} = await client.query(`
+      SELECT 1 FROM pg_stat_activity WHERE datname = current_database()
+        AND wait_event IN ('advisory', 'transactionid')`);
+    return rowCount >= queryCount;
+  }).finally(() => client.end());
+}
+
 /**
  * Pauses each transaction that inserts an item just before its commit, when its
  * matching has already run. A deferred trigger waits for a lock held here.
@@ -42,12 +53,7 @@ export async function pauseItemCommits(databaseUrl) {
 
   return {
     waitForBlockedRequests: requestCount =>
-      waitUntil(async () => {
-        const {rowCount} = await client.query(`
-          SELECT 1 FROM pg_stat_activity
-          WHERE datname = current_database() AND wait_event = 'advisory'`);
-        return rowCount >= requestCount;
-      }),
+      waitForBlockedQueries(databaseUrl, requestCount),
     resume: () => client.end(),
   };
 }

@@ -1,13 +1,13 @@
 import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import {mkdir, readdir, rm} from 'node:fs/promises';
+import {createTestStorage} from '../../../dev/server/createTestStorage';
 import {fakeReceiptVerifiers} from '../../../dev/server/fakeReceiptVerifiers';
 import {parseConfig} from '../../src/config';
 import {closeContext, createContext} from '../../src/context';
 import {createApp} from '../../src/createApp';
 import {runMigrations} from '../../src/database/migrations';
 import {createClient, signIn} from './apiClient';
-import {createTestStorage} from '../../../dev/server/createTestStorage';
 
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 24 * 60 * MINUTE_MS;

@@ -3,7 +3,7 @@ import type {Express} from 'express';
 import type {AppContext} from '../context';
 import {createNotFoundError} from '../http/ApiError';
 import {sendPage} from '../http/pagination';
-import {parseIdParameter, parseInput} from '../http/parseInput';
+import {parseIdParameter, parseInput, parseQuery} from '../http/parseInput';
 import {getLostItem} from '../lost/service';
 import {authorizeWrite, getTokenHash} from '../users/authentication';
 import {runMatchingTransaction} from './matching';
@@ -22,7 +22,7 @@ export function addAlertRoutes(app: Express, context: AppContext): void {
 
   app.get('/alerts', async (request, response) => {
     const tokenHash = getTokenHash(request);
-    const query = parseInput(alertsQuerySchema, request.query);
+    const query = parseQuery(alertsQuerySchema, request);
     const now = clock.now();
     const page = await listAlerts(pool, tokenHash, query, now);
     const nextSince = new Date(now.getTime() - POLL_OVERLAP_MS).toISOString();

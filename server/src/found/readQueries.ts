@@ -44,20 +44,20 @@ export async function listFoundItems(
 }
 
 /** Finds one of the caller's items, or another user's that the caller may see. */
-export async function findVisibleFoundItem(
+export async function findVisibleFoundItemJson(
   database: Queryable,
-  userId: string,
+  tokenHash: Buffer,
   id: string,
   now: Date,
-): Promise<FoundItem | undefined> {
-  const [item] = await queryRows<FoundItem>(
+): Promise<string | undefined> {
+  const [itemJson] = await queryJsonAsCaller(
     database,
-    `SELECT ${FOUND_ITEM_COLUMNS} FROM found_items found, users caller
-     WHERE caller.id = $1 AND found.id = $3 AND status <> 'deleted'
-       AND (owner_id = $1 OR (status <> 'removed' AND ${IS_FOUND_ITEM_VISIBLE}))`,
-    [userId, getExpiryCutoff(now), id],
+    `SELECT ${FOUND_ITEM_COLUMNS} FROM found_items found
+     WHERE found.id = $3 AND status <> 'deleted' AND (owner_id = caller.id
+       OR (status <> 'removed' AND ${IS_FOUND_ITEM_VISIBLE}))`,
+    [tokenHash, getExpiryCutoff(now), id],
   );
-  return item;
+  return itemJson;
 }
 
 /** Finds one of the caller's items, even a deleted one, and locks its row. */

@@ -8,14 +8,13 @@ import type {AppContext} from '../context';
 import {resolveDoorwayId} from '../doorways';
 import {createNotFoundError} from '../http/ApiError';
 import {sendPage} from '../http/pagination';
-import {parseIdParameter, parseInput} from '../http/parseInput';
+import {parseIdParameter, parseInput, parseQuery} from '../http/parseInput';
 import {
-  authenticateUser,
   authorizePublicWrite,
   authorizeWrite,
   getTokenHash,
 } from '../users/authentication';
-import {findVisibleFoundItem, listFoundItems} from './readQueries';
+import {findVisibleFoundItemJson, listFoundItems} from './readQueries';
 import {createFoundItem, deleteFoundItem, updateFoundItem} from './service';
 
 export function addFoundItemRoutes(app: Express, context: AppContext): void {
@@ -23,7 +22,7 @@ export function addFoundItemRoutes(app: Express, context: AppContext): void {
 
   app.get('/found', async (request, response) => {
     const tokenHash = getTokenHash(request);
-    const query = parseInput(foundItemsQuerySchema, request.query);
+    const query = parseQuery(foundItemsQuerySchema, request);
     if (query.doorwayId) {
       query.doorwayId = resolveDoorwayId(query.doorwayId, query.mosqueId);
     }
@@ -34,13 +33,18 @@ export function addFoundItemRoutes(app: Express, context: AppContext): void {
   });
 
   app.get('/found/:id', async (request, response) => {
-    const userId = await authenticateUser(context, request);
+    const tokenHash = getTokenHash(request);
     const id = parseIdParameter(request);
-    const item = await findVisibleFoundItem(pool, userId, id, clock.now());
-    if (!item) {
+    const itemJson = await findVisibleFoundItemJson(
+      pool,
+      tokenHash,
+      id,
+      clock.now(),
+    );
+    if (!itemJson) {
       throw createNotFoundError('Found item', id);
     }
-    response.json(item);
+    response.type('json').send(itemJson);
   });
 
   app.post('/found', async (request, response) => {

@@ -9,8 +9,8 @@ const cursorSchema = z.object({
   id: idSchema,
   score: z.number().min(0).max(1).default(1),
 });
-export type Cursor = z.output<typeof cursorSchema>;
-export type SortKey = z.input<typeof cursorSchema>;
+type Cursor = z.output<typeof cursorSchema>;
+type SortKey = z.input<typeof cursorSchema>;
 
 export function decodeCursor(cursor: string): Cursor {
   try {

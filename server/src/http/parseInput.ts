@@ -21,6 +21,17 @@ export function parseInput<Output>(
   );
 }
 
+/** An empty parameter, as in `?mosqueId=&doorwayId=`, counts as absent. */
+export function parseQuery<Output>(
+  schema: z.ZodType<Output>,
+  request: Request,
+): Output {
+  const parameters = Object.entries(request.query).filter(
+    ([, value]) => value !== '',
+  );
+  return parseInput(schema, Object.fromEntries(parameters));
+}
+
 export function parseIdParameter(request: Request): string {
   return parseInput(idParametersSchema, request.params).id;
 }

@@ -4,8 +4,12 @@ import {queryRows, type Queryable} from '../database/query';
 import {IS_ALERT_VISIBLE} from '../found/sqlFragments';
 import {createPage, decodeCursor, type JsonPage} from '../http/pagination';
 import {getExpiryCutoff} from '../time';
+import {queryJsonAsCaller} from '../users/authentication';
 
-/** $1 is the caller's id, $2 the found items' expiry cutoff and $3 the current time. */
+/**
+ * `caller` is the calling user's row, $2 the found items' expiry cutoff and $3
+ * the current time.
+ */
 const SELECT_CALLER_LOST_ITEMS = `
   SELECT lost.id, mosque_id AS "mosqueId", doorway_id AS "doorwayId", category,
     colour, description, to_iso_string(lost_at) AS "lostAt",
@@ -13,7 +17,6 @@ const SELECT_CALLER_LOST_ITEMS = `
       THEN 'closed' ELSE status END AS status,
     to_iso_string(lost.created_at) AS "createdAt", counts.*
   FROM lost_items lost
-  JOIN users caller ON caller.id = lost.owner_id
   CROSS JOIN LATERAL (
     SELECT count(*)::int AS "matchCount",
       count(*) FILTER (WHERE NOT alert.seen)::int AS "unseenMatchCount"
@@ -21,22 +24,22 @@ const SELECT_CALLER_LOST_ITEMS = `
     WHERE alert.lost_item_id = lost.id AND lost.closes_at > $3
       AND ${IS_ALERT_VISIBLE}
   ) counts
-  WHERE caller.id = $1`;
+  WHERE lost.owner_id = caller.id`;
 
 export async function listLostItems(
   database: Queryable,
-  userId: string,
+  tokenHash: Buffer,
   query: z.output<typeof pageQuerySchema>,
   now: Date,
 ): Promise<JsonPage> {
   const cursor = query.cursor ? decodeCursor(query.cursor) : undefined;
-  const rows = await queryRows<LostItem>(
+  const jsonRows = await queryJsonAsCaller(
     database,
     `${SELECT_CALLER_LOST_ITEMS} AND status <> 'deleted'
        AND ($4::timestamptz IS NULL OR (lost.created_at, lost.id) < ($4, $5))
      ORDER BY lost.created_at DESC, lost.id DESC LIMIT $6`,
     [
-      userId,
+      tokenHash,
       getExpiryCutoff(now),
       now,
       cursor?.createdAt,
@@ -44,7 +47,6 @@ export async function listLostItems(
       query.limit + 1,
     ],
   );
-  const jsonRows = rows.map(row => JSON.stringify(row));
   return createPage(jsonRows, query.limit);
 }
 
@@ -57,7 +59,10 @@ export async function findLostItem(
 ): Promise<LostItem | undefined> {
   const [item] = await queryRows<LostItem>(
     database,
-    `${SELECT_CALLER_LOST_ITEMS} AND lost.id = $4 AND ($5 OR status <> 'deleted')`,
+    `SELECT item.* FROM users caller CROSS JOIN LATERAL (
+       ${SELECT_CALLER_LOST_ITEMS} AND lost.id = $4 AND ($5 OR status <> 'deleted')
+     ) item
+     WHERE caller.id = $1`,
     [userId, getExpiryCutoff(now), now, id, includeDeleted],
   );
   return item;

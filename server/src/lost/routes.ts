@@ -6,8 +6,8 @@ import {
 import type {Express} from 'express';
 import type {AppContext} from '../context';
 import {sendPage} from '../http/pagination';
-import {parseIdParameter, parseInput} from '../http/parseInput';
-import {authenticateUser, authorizeWrite} from '../users/authentication';
+import {parseIdParameter, parseInput, parseQuery} from '../http/parseInput';
+import {authorizeWrite, getTokenHash} from '../users/authentication';
 import {listLostItems} from './readQueries';
 import {createLostItem, deleteLostItem, updateLostItem} from './service';
 
@@ -15,9 +15,12 @@ export function addLostItemRoutes(app: Express, context: AppContext): void {
   const {pool, clock} = context;
 
   app.get('/lost', async (request, response) => {
-    const userId = await authenticateUser(context, request);
-    const query = parseInput(pageQuerySchema, request.query);
-    sendPage(response, await listLostItems(pool, userId, query, clock.now()));
+    const tokenHash = getTokenHash(request);
+    const query = parseQuery(pageQuerySchema, request);
+    sendPage(
+      response,
+      await listLostItems(pool, tokenHash, query, clock.now()),
+    );
   });
 
   app.post('/lost', async (request, response) => {

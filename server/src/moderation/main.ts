@@ -12,8 +12,7 @@ async function main(): Promise<void> {
   }
 }
 
-main().catch((error: NodeJS.ErrnoException) => {
-  // A refused connection to a host with several addresses has only a code.
-  process.stderr.write(`${error.message || error.code}\n`);
+main().catch((error: Error) => {
+  process.stderr.write(`${error.message}\n`);
   process.exitCode = 1;
 });

@@ -3,7 +3,7 @@ import type {Express} from 'express';
 import {z} from 'zod';
 import type {AppContext} from '../context';
 import {createNotFoundError} from '../http/ApiError';
-import {parseIdParameter, parseInput} from '../http/parseInput';
+import {parseIdParameter, parseQuery} from '../http/parseInput';
 import {authorizePublicWrite} from '../users/authentication';
 import {encodePhoto} from './encodePhoto';
 import {PHOTO_SIZES} from './photoStore';
@@ -31,7 +31,7 @@ export function addPhotoRoutes(app: Express, context: AppContext): void {
 
   app.get('/photos/:id', async (request, response) => {
     const id = parseIdParameter(request);
-    const {size} = parseInput(photoQuerySchema, request.query);
+    const {size} = parseQuery(photoQuerySchema, request);
     const isAvailable = await isPhotoAvailable(pool, id, clock.now());
     const jpeg = isAvailable && (await photoStore.readPhoto(id, size));
     if (!jpeg) {

@@ -35,9 +35,8 @@ export async function authenticateUser(
 }
 
 /**
- * Authenticates and runs a SELECT in one round trip, for the two busiest
- * routes. $1 is the token's hash, and `text` refers to its user as `caller`.
- * Returns each row as JSON text.
+ * Authenticates and runs a SELECT in one round trip. $1 is the token's hash,
+ * and `text` refers to its user as `caller`. Returns each row as JSON text.
  */
 export async function queryJsonAsCaller(
   database: Queryable,

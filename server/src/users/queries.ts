@@ -48,6 +48,16 @@ export function isUserBanned(
   );
 }
 
+/** Waits for the inserts that reference the user, and blocks later ones. */
+export async function lockUser(
+  database: Queryable,
+  userId: string,
+): Promise<void> {
+  await queryRows(database, 'SELECT 1 FROM users WHERE id = $1 FOR UPDATE', [
+    userId,
+  ]);
+}
+
 /** Cascades to the user's items, alerts, reports, blocks and entitlements. */
 export async function deleteUser(
   database: Queryable,

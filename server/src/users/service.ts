@@ -5,7 +5,7 @@ import type {AppContext} from '../context';
 import {computeSha256} from '../hash';
 import {expireUserPhotos} from '../photos/queries';
 import {deletePhotos} from '../photos/service';
-import {deleteUser, upsertUser} from './queries';
+import {deleteUser, lockUser, upsertUser} from './queries';
 
 /**
  * The token is derived and not random, so that signing in again returns the
@@ -38,6 +38,7 @@ export async function deleteAccount(
     context,
     'exclusive',
     async client => {
+      await lockUser(client, userId);
       const expiredPhotoIds = await expireUserPhotos(client, userId);
       await deleteUser(client, userId);
       return expiredPhotoIds;
