@@ -4,16 +4,16 @@ import {createFakeServices} from '../dev/fakes/createFakeServices';
 import {createApiClient} from '../src/services/api/apiClient';
 import {loadStores} from '../src/services/storage/loadStores';
 import {createNoisePhoto} from './support/createNoisePhoto';
-import {pickGate} from './support/gateActions';
 import {getSentCard, pressTab} from './support/itemActions';
 import {openPhone} from './support/openPhone';
+import {startTestPreview} from './support/startTestPreview';
 
 const MAX_FIRST_PAGE_BYTES = 400_000;
 
 const finishedRequests = [];
-let phone;
+let phone, preview;
 
-/** Posts one item more than a page holds, in Madinah, where no other test posts. */
+/** Posts one item more than a page holds. */
 async function postItems(baseUrl: string) {
   const services = createFakeServices({
     httpTransport: {baseUrl, adapter: axios.getAdapter('fetch')},
@@ -25,8 +25,8 @@ async function postItems(baseUrl: string) {
     const {photoId} = await apiClient.uploadPhoto(photo);
     await apiClient.createFoundItem({
       photoId,
-      mosqueId: 'madinah',
-      doorwayId: 'md-38',
+      mosqueId: 'makkah',
+      doorwayId: 'mk-79',
       category: index === 0 ? 'wallet' : 'bag',
       colour: 'brown',
       note: 'ع'.repeat(140),
@@ -38,12 +38,13 @@ const listRequests = (urlPart: string) =>
   finishedRequests.filter(request => request.url().includes(urlPart));
 
 beforeAll(async () => {
-  phone = await openPhone({position: 'md-38'});
+  // A database of its own, so that no other test's post is on the first page.
+  preview = await startTestPreview();
+  phone = await openPhone({previewUrl: preview.url});
   const {page} = phone;
   await postItems(
     await page.evaluate(() => window.phoneServices.httpTransport.baseUrl),
   );
-  await pickGate(phone, '38');
 
   page.on('requestfinished', request => finishedRequests.push(request));
   // Tall enough to show, and so to load, every card.
@@ -56,6 +57,8 @@ beforeAll(async () => {
     DEFAULT_PAGE_SIZE + 1,
   );
 });
+
+afterAll(() => preview.close());
 
 it('loads the second page when the end of the first is reached', async () => {
   expect(await getSentCard(phone, 'Wallet · Brown').count()).toBe(1);

@@ -13,6 +13,7 @@ afterEach(closeAllPhones);
 it('acceptance check 7: blocks a photo in which the detector finds a face', async () => {
   const phone = await openFeed({cameraImage: 'face'});
   await pressButton(phone, 'Report found item');
+  await pressButton(phone, 'Accept and continue');
   await pressButton(phone, 'Take photo');
   await waitForText(phone, 'Photos must show objects only');
   await selectOption(phone, 'Bag');
@@ -22,7 +23,7 @@ it('acceptance check 7: blocks a photo in which the detector finds a face', asyn
 
   // The refused submission repeats the field's message in the snackbar.
   await phone.page.getByText('Photos must show objects only').nth(1).waitFor();
-  expect(await phone.page.getByText('Accept and post').count()).toBe(0);
+  expect(await phone.page.getByText('Bag · Blue').count()).toBe(0);
   expect(phone.consoleErrors).toEqual([]);
 });
 

@@ -9,13 +9,13 @@ it('acceptance check 8: alerts a paid user to black shoes posted at an adjacent 
   const owner = await openFeed();
   await pressButton(owner, 'I lost something');
   await pressButton(owner, 'Buy Pro');
+  await pressButton(owner, 'Accept and continue');
   await selectOption(owner, 'Shoes');
   await selectOption(owner, 'Black');
   await pressButton(owner, 'Choose a gate');
   await pressButton(owner, /^Gates 81, 82, 83/);
   await selectOption(owner, '1 hour ago');
   await pressButton(owner, 'Post');
-  await pressButton(owner, 'Accept and post');
 
   const finder = await openFeed({position: 'mk-84'});
   await postFirstFoundItem(finder, 'Shoes', 'Black');

@@ -1,6 +1,8 @@
-import {screen} from '@testing-library/react-native';
+import {DEFAULT_PAGE_SIZE} from '@gate-finder/common/api';
+import {FlashList} from '@shopify/flash-list';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {millisecondsInDay, millisecondsInMinute} from 'date-fns/constants';
-import {launchItemPhone} from '../support/itemPhone';
+import {countRequests, launchItemPhone} from '../support/itemPhone';
 import {
   advanceTime,
   advanceTimers,
@@ -36,6 +38,11 @@ async function restartOffline() {
   await restartOnFeed(services);
 }
 
+async function reachListEnd() {
+  const {onEndReached} = screen.UNSAFE_getByType(FlashList.type).props;
+  await act(async () => onEndReached?.());
+}
+
 it('makes no request for a user who never opens Found', async () => {
   await renderApp(services);
 
@@ -63,6 +70,29 @@ describe('the list', () => {
     await pressControl(/^Gate 84$/);
 
     expect(listCardLabels()).toEqual([KEYS_LABEL]);
+  });
+
+  it('lets a tap reach a gate search result while the keyboard is open', async () => {
+    await renderFeed(services);
+
+    await pressControl('Any gate');
+
+    const lists = screen.UNSAFE_getAllByType(FlashList.type);
+    expect(lists.map(({props}) => props.keyboardShouldPersistTaps)).toEqual([
+      'handled',
+      'handled',
+    ]);
+  });
+
+  it('does not repeat a failed page while the end of the list stays in view', async () => {
+    Array.from({length: DEFAULT_PAGE_SIZE}, () => server.addFoundItem());
+    await renderFeed(services);
+    server.setFault({type: 'dropRequest'});
+
+    await reachListEnd();
+    await reachListEnd();
+
+    expect(countRequests(server, 'GET /found')).toBe(2);
   });
 
   it('filters by category', async () => {
@@ -132,6 +162,17 @@ describe('an item’s page', () => {
     expect(screen.getByText('Way to the gate')).toBeVisible();
     expect(screen.getByText('King Fahd Gate')).toBeVisible();
     expect(services.storage.getEntries().savedGates).toBe(expectedSavedGates);
+  });
+
+  it('shows the feed’s thumbnail when the full photo fails to load', async () => {
+    await renderFeed(services);
+    await pressControl(SHOES_LABEL);
+
+    fireEvent(screen.getByLabelText(/^Photo/), 'error');
+
+    expect(screen.getByLabelText(/^Photo/).props.source.uri).toMatch(
+      /size=thumbnail$/,
+    );
   });
 
   it('offers no guidance to a gate that the app does not know', async () => {

@@ -25,36 +25,38 @@ async function launchFeed(storedValues = {}) {
 }
 
 describe('a first post', () => {
-  beforeEach(() => launchFeed({termsAcceptedAt: null}));
-
-  it('takes 4 taps after the photo, the terms included', async () => {
-    await postFoundItem(services);
-    await pressControl('Accept and post');
-
-    expect(listServerItems(server)).toMatchObject([
-      {doorwayId: 'mk-84', category: 'bag', colour: 'blue'},
-    ]);
+  beforeEach(async () => {
+    await launchFeed({termsAcceptedAt: null});
+    await pressControl('Report found item');
   });
 
-  it('takes 6 taps after the photo without a position', async () => {
-    await pressControl('Report found item');
+  it('takes 6 taps after the photo with no position and another mosque', async () => {
+    await pressControl('Accept and continue');
     await pressControl('Take photo');
 
     await pressControl('Choose a gate');
-    await pressControl(/^Gate 2$/);
+    await pressControl('Madinah', 'radio');
+    await pressControl(/Gate 2$/);
     await pressControl('Bag', 'radio');
     await pressControl('Blue', 'radio');
     await pressControl('Post');
-    await pressControl('Accept and post');
 
-    expect(listServerItems(server)).toMatchObject([{doorwayId: 'mk-2'}]);
+    expect(listServerItems(server)).toMatchObject([{doorwayId: 'md-2'}]);
   });
 
-  it('is not sent when the terms are declined', async () => {
-    await postFoundItem(services);
+  it('returns to the feed when the terms are declined', async () => {
     await pressControl('Cancel');
 
-    expect(countRequests(server, 'POST /photos')).toBe(0);
+    expect(screen.getByText('Found items')).toBeVisible();
+  });
+
+  it('is the only one that asks for the terms', async () => {
+    await pressControl('Accept and continue');
+    await restartOnFeed(services);
+
+    await pressControl('Report found item');
+
+    expect(screen.queryByText('Before your first post')).toBeNull();
   });
 });
 

@@ -81,6 +81,19 @@ describe('a paid user', () => {
     ).toBeVisible();
   });
 
+  it('cannot queue a time before 1970, which the stored queue cannot hold', async () => {
+    await pressControl('I lost something');
+
+    await pressControl(/^When did you lose it/);
+    await act(async () =>
+      services.DateTimePicker.confirmValue(new Date('1960-01-15')),
+    );
+
+    expect(
+      screen.getByRole('alert', {name: 'Choose when you lost it.'}),
+    ).toBeVisible();
+  });
+
   it('is asked for notifications when the post is saved', async () => {
     services.permissions.setStatus('notifications', 'requestable');
     await restartOnFeed(services);
@@ -176,6 +189,17 @@ describe('a paid user', () => {
     expect(listServerItems(server)).toMatchObject([
       {status: 'found', description: 'Size 42'},
     ]);
+  });
+
+  it('is offered no matches until a reopening has been sent', async () => {
+    await postLostItem();
+    await pressControl('My posts');
+    await pressControl('Mark resolved');
+    await setOnline(services, false);
+
+    await pressControl('Reopen');
+
+    expect(screen.queryByText(/^Possible matches/)).toBeNull();
   });
 
   it('reopens an item that the server closed', async () => {

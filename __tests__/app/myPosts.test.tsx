@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {listServerItems} from '../support/itemPhone';
-import {enterText, pressControl} from '../support/renderApp';
+import {advanceTimers, enterText, pressControl} from '../support/renderApp';
 import {
   listCardLabels,
   postFoundItem,
@@ -88,4 +88,37 @@ it('edits a post that was sent while its form was open', async () => {
   await pressControl('Save');
 
   expect(listServerItems(server)).toMatchObject([{note: 'Beside rack 12'}]);
+});
+
+it('returns to the feed after a post started from the empty list', async () => {
+  await pressControl('My posts');
+
+  await postFoundItem(services);
+
+  expect(screen.getByText('Found items')).toBeVisible();
+});
+
+it('asks for a gate when editing a post whose gate the app does not know', async () => {
+  await postFoundItem(services);
+  server.state.foundRows[0].item.doorwayId = 'mk-999';
+  await pressControl('My posts');
+
+  await pressControl('Edit');
+
+  expect(screen.getByRole('button', {name: 'Choose a gate'})).toBeVisible();
+});
+
+// Android mounts the app anew in the same runtime when it recreates the activity.
+it('keeps a queued post when a response arrives for an earlier mount', async () => {
+  server.addFault({type: 'delay', delayMs: 60_000}, 'POST /photos');
+  await postFoundItem(services);
+  await setOnline(services, false);
+  await restartOnFeed(services);
+  await postFoundItem(services);
+
+  await advanceTimers(60_000);
+  await restartOnFeed(services);
+  await setOnline(services, true);
+
+  expect(listServerItems(server)).toHaveLength(2);
 });

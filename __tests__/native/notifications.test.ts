@@ -8,6 +8,7 @@ jest.mock('@notifee/react-native', () => ({
   AndroidImportance: {HIGH: 'high'},
   AndroidNotificationSetting: {DISABLED: 'disabled'},
   TriggerType: {TIMESTAMP: 'timestamp'},
+  cancelDisplayedNotifications: jest.fn(),
   cancelTriggerNotification: jest.fn(),
   createChannel: jest.fn(),
   createTriggerNotification: jest.fn(),
@@ -55,7 +56,29 @@ beforeEach(() => {
   loadNotifications('android');
 });
 
+it('dismisses the displayed notifications', async () => {
+  await notifications.dismissAllNotifications();
+
+  expect(notifee.cancelDisplayedNotifications).toHaveBeenCalledWith();
+});
+
 describe('displayNotification', () => {
+  it.each([
+    ['matches', true],
+    ['reminders', false],
+  ])(
+    'sets onlyAlertOnce on the %s channel to %s',
+    async (id, expectedValue) => {
+      await notifications.displayNotification({
+        ...NOTIFICATION,
+        channel: {id, name: id},
+      });
+
+      const [{android}] = notifee.displayNotification.mock.lastCall;
+      expect(android.onlyAlertOnce).toBe(expectedValue);
+    },
+  );
+
   it('displays a notification that opens the app with its target', async () => {
     await notifications.displayNotification(NOTIFICATION);
 

@@ -76,6 +76,28 @@ describe('schedule', () => {
     expect(services.backgroundFetch.isScheduled()).toBe(false);
   });
 
+  it('starts the background fetch at a launch in the background', async () => {
+    await openLostItem();
+    stopPolling();
+    await services.backgroundFetch.stopSchedule();
+    services.appLifecycle.setForeground(false);
+
+    await launchPolling(services);
+
+    expect(services.backgroundFetch.isScheduled()).toBe(true);
+  });
+
+  it.each([
+    ['a launch', launchPolling],
+    ['the headless task', runBackgroundPoll],
+  ])('stops a leftover background fetch in %s', async (_name, runEntry) => {
+    await services.backgroundFetch.startSchedule(jest.fn());
+
+    await runEntry(services);
+
+    expect(services.backgroundFetch.isScheduled()).toBe(false);
+  });
+
   it('stops when the server has closed the item', async () => {
     await openLostItem();
 
@@ -136,6 +158,31 @@ describe('notifications', () => {
     await advanceIntervals(2);
 
     expect(getNotifications()).toHaveLength(1);
+  });
+
+  it('raises it after a restart when the app was killed before displaying it', async () => {
+    jest
+      .spyOn(services.notifications, 'displayNotification')
+      .mockReturnValueOnce(new Promise(() => undefined));
+    server.addFoundItem();
+    await advanceIntervals(1);
+    stopPolling();
+
+    await launchPolling(services);
+
+    expect(getNotifications()).toHaveLength(1);
+  });
+
+  it('raises it while the server refuses to mark another alert as seen', async () => {
+    server.addFoundItem();
+    await advanceIntervals(1);
+    server.setFault({type: 'refuse', code: 'rateLimited'}, 'PATCH /alerts/:id');
+    await createAlertService(phone).markAlertsSeen(server.state.alerts);
+
+    server.addFoundItem();
+    await advanceIntervals(1);
+
+    expect(getNotifications()).toHaveLength(2);
   });
 
   it('raises it from the background fetch', async () => {

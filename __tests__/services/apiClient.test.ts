@@ -150,6 +150,20 @@ describe('403 entitlementRequired', () => {
     ]);
   });
 
+  it('removes Pro when the verification answers isPro: false', async () => {
+    const purchase = {...PRO_ENTITLEMENT.purchase, receipt: 'refunded'};
+    await stores.entitlement.updateValue(() => ({
+      ...PRO_ENTITLEMENT,
+      purchase,
+    }));
+
+    await expect(apiClient.createLostItem(LOST_FIELDS)).rejects.toThrow(
+      'entitlementRequired',
+    );
+
+    expect(stores.entitlement.getValue().isPro).toBe(false);
+  });
+
   it('verifies only once per call', async () => {
     server.setFault(
       {type: 'refuse', code: 'entitlementRequired'},

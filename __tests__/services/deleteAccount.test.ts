@@ -65,6 +65,16 @@ it('removes backup keys, photos and the token', async () => {
   expect(services.secureStorage.getEntries()).toEqual({});
 });
 
+it('dismisses the displayed notifications', async () => {
+  server.addFoundItem();
+  await submitPosts();
+  expect(services.notifications.getDisplayedNotifications()).toHaveLength(1);
+
+  await deleteAccount(phone);
+
+  expect(services.notifications.getDisplayedNotifications()).toEqual([]);
+});
+
 it.each([
   'POST /users',
   'POST /photos',

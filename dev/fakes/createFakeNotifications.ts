@@ -36,6 +36,9 @@ export function createFakeNotifications(
     async displayNotification(notification) {
       displayed.setValue([...displayed.getValue(), notification]);
     },
+    async dismissAllNotifications() {
+      displayed.setValue([]);
+    },
     async replaceSchedule(notifications) {
       const pendingIds = scheduled.getValue().map(({id}) => id);
       scheduled.setValue(

@@ -19,12 +19,12 @@ export async function openFeed(options = {}) {
 /** Test files share a database, so each test posts its own category and colour. */
 export async function postFirstFoundItem(phone, category, colour) {
   await pressButton(phone, 'Report found item');
+  await pressButton(phone, 'Accept and continue');
   await pressButton(phone, 'Take photo');
   await phone.page.getByRole('img', {name: 'Photo'}).first().waitFor();
   await selectOption(phone, category);
   await selectOption(phone, colour);
   await pressButton(phone, 'Post');
-  await pressButton(phone, 'Accept and post');
 }
 
 /** The preview has no pull to refresh, and returning to the tab refreshes too. */

@@ -1,5 +1,6 @@
 import {
-  useCallback,
+  useEffect,
+  useMemo,
   useState,
   type PropsWithChildren,
   type ReactElement,
@@ -22,27 +23,46 @@ export {useApiClient, useDeleteAccount};
 
 /** Deleting the account remounts `children`, so that none of its data stays in memory. */
 export function AccountProvider({children}: PropsWithChildren): ReactElement {
+  const [deletionCount, setDeletionCount] = useState(0);
+  return (
+    <ApiClientProvider
+      key={deletionCount}
+      onAccountDeleted={() => setDeletionCount(count => count + 1)}>
+      {children}
+    </ApiClientProvider>
+  );
+}
+
+interface ApiClientProviderProps extends PropsWithChildren {
+  onAccountDeleted(): void;
+}
+
+function ApiClientProvider({
+  onAccountDeleted,
+  children,
+}: ApiClientProviderProps): ReactElement {
   const services = useServices();
   const stores = useStores();
-  const [apiClient, setApiClient] = useState(() =>
-    createApiClient(services, stores),
+  const apiClient = useMemo(
+    () => createApiClient(services, stores),
+    [services, stores],
   );
-  const [deletionCount, setDeletionCount] = useState(0);
 
-  const runDeletion = useCallback(async () => {
+  // Android can mount the app again in the same runtime, with newly loaded
+  // stores. A late response must not write this mount's values over theirs.
+  useEffect(() => () => apiClient.closeClient(), [apiClient]);
+
+  async function runDeletion(): Promise<DeletionOutcome> {
     const outcome = await deleteAccount({apiClient, services, stores});
     if (outcome === 'deleted') {
-      setApiClient(createApiClient(services, stores));
-      setDeletionCount(count => count + 1);
+      onAccountDeleted();
     }
     return outcome;
-  }, [apiClient, services, stores]);
+  }
 
   return (
     <DeleteAccountContext value={runDeletion}>
-      <ApiClientContext key={deletionCount} value={apiClient}>
-        {children}
-      </ApiClientContext>
+      <ApiClientContext value={apiClient}>{children}</ApiClientContext>
     </DeleteAccountContext>
   );
 }

@@ -1,7 +1,6 @@
 import {
   useEffect,
   useMemo,
-  useState,
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
@@ -32,8 +31,9 @@ export function PaidTierProvider({children}: PropsWithChildren): ReactElement {
   const stores = useStores();
   const apiClient = useApiClient();
 
-  const [entitlementService] = useState(() =>
-    createEntitlementService(stores.entitlement, services, apiClient),
+  const entitlementService = useMemo(
+    () => createEntitlementService(stores.entitlement, services, apiClient),
+    [apiClient, services, stores],
   );
   useEffect(
     () => entitlementService.startSynchronizing(),

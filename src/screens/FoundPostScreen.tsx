@@ -1,3 +1,4 @@
+import {findDoorway} from '@gate-finder/common/gates';
 import {zodResolver} from '@hookform/resolvers/zod';
 import type {StaticScreenProps} from '@react-navigation/native';
 import type {ReactElement} from 'react';
@@ -32,7 +33,12 @@ export function FoundPostScreen({route}: FoundPostScreenProps): ReactElement {
     resolver: zodResolver(foundFormSchema),
     mode: 'onChange',
     defaultValues: editedPost
-      ? {...editedPost.item, photo: KEPT_PHOTO}
+      ? {
+          ...editedPost.item,
+          photo: KEPT_PHOTO,
+          // A newer server may name a doorway that this app's dataset lacks.
+          doorwayId: findDoorway(editedPost.item.doorwayId)?.id,
+        }
       : {photo: NO_PHOTO, note: ''},
   });
 

@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {StackActions, useNavigation} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
 import {millisecondsInMinute} from 'date-fns/constants';
 import {useEffect, type ReactElement} from 'react';
@@ -41,7 +41,10 @@ export function MyPostsScreen(): ReactElement {
           <AppButton
             icon="camera"
             label={t('items.feed.reportFound')}
-            onPress={() => navigation.navigate('FoundPost')}
+            // Replaced, so that posting leads to the feed.
+            onPress={() =>
+              navigation.dispatch(StackActions.replace('FoundPost'))
+            }
           />
           <AppButton
             variant="secondary"

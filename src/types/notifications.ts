@@ -22,7 +22,9 @@ export interface ScheduledNotification extends LocalNotification {
 }
 
 export interface Notifications {
+  /** Replaces a displayed notification that has the same `id`. */
   displayNotification(notification: LocalNotification): Promise<void>;
+  dismissAllNotifications(): Promise<void>;
   /**
    * Cancels every trigger that `notifications` omits, and creates the future ones.
    * A past one stays pending when the system has yet to deliver it.

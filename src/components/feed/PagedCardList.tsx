@@ -75,6 +75,8 @@ export function PagedCardList<Item>({
       extraData={nowMs}
       keyExtractor={getKey}
       renderItem={({item}) => renderCard(item)}
+      // A modal in `header` receives its taps through this list.
+      keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       contentContainerStyle={styles.list}
       refreshControl={
@@ -84,7 +86,8 @@ export function PagedCardList<Item>({
           onRefresh={handlePull}
         />
       }
-      onEndReached={loadNextPage}
+      // FlashList calls it after every render, which would repeat a failure endlessly.
+      onEndReached={status === 'idle' ? loadNextPage : undefined}
       ListHeaderComponent={
         <View style={styles.section}>
           {header}

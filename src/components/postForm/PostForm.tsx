@@ -29,7 +29,7 @@ export function PostForm<Values extends FieldValues>({
   children,
 }: PostFormProps<Values>): ReactElement {
   const {t} = useTranslation();
-  const submission = usePostSubmission(form, onSave);
+  const {hasUnsavedChanges, submitForm} = usePostSubmission(form, onSave);
 
   return (
     <Screen
@@ -38,17 +38,12 @@ export function PostForm<Values extends FieldValues>({
         <AppButton
           label={t(isEdit ? 'common.save' : 'items.form.submit')}
           isBusy={form.formState.isSubmitting}
-          onPress={submission.submitForm}
+          onPress={submitForm}
         />
       }>
       <FormProvider {...form}>{children}</FormProvider>
-      {submission.isAskingForTerms && (
-        <TermsDialog
-          onAccept={submission.acceptTerms}
-          onCancel={submission.declineTerms}
-        />
-      )}
-      <DiscardChangesGuard hasUnsavedChanges={submission.hasUnsavedChanges} />
+      <TermsDialog />
+      <DiscardChangesGuard hasUnsavedChanges={hasUnsavedChanges} />
     </Screen>
   );
 }

@@ -47,7 +47,19 @@ export function ItemPhoto({
   const [loadedUri, setLoadedUri] = useState<string>();
   // A refresh replaces the item object, which makes a failed photo load again.
   const [failedItem, setFailedItem] = useState<Post['item']>();
+  const hasFailed = post.item === failedItem;
 
+  // Offline, the image cache may hold only the thumbnail that a list showed.
+  if (hasFailed && size === 'full') {
+    return (
+      <ItemPhoto
+        post={post}
+        size="thumbnail"
+        accessibilityLabel={accessibilityLabel}
+        style={style}
+      />
+    );
+  }
   return (
     <View style={[styles.frame, style]}>
       {uri !== loadedUri && (
@@ -57,7 +69,7 @@ export function ItemPhoto({
           color="textSecondary"
         />
       )}
-      {uri && post.item !== failedItem && (
+      {uri && !hasFailed && (
         <Image
           // A recycled list cell must not keep showing another item's photo.
           key={uri}

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {useWatchedItems} from '../../hooks/useWatchedItems';
 import {isolateUserText} from '../../i18n/bidi';
 import type {Post} from '../../model/items/posts';
 import {spacing} from '../../utils/theme';
@@ -20,6 +21,7 @@ interface OwnPostCardProps {
 export function OwnPostCard({post, nowMs}: OwnPostCardProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const watchedItem = useWatchedItems().find(({id}) => id === post.item.id);
   const text = post.kind === 'found' ? post.item.note : post.item.description;
 
   return (
@@ -27,17 +29,15 @@ export function OwnPostCard({post, nowMs}: OwnPostCardProps): ReactElement {
       <PostSummary post={post} nowMs={nowMs} />
       {text !== '' && <AppText>{isolateUserText(text)}</AppText>}
       <PostStatus post={post} />
-      {post.kind === 'lost' &&
-        post.isPublished &&
-        post.item.status === 'open' && (
-          <AppButton
-            variant={post.item.matchCount > 0 ? 'primary' : 'secondary'}
-            label={t('items.matches.show', {matchCount: post.item.matchCount})}
-            onPress={() =>
-              navigation.navigate('Matches', {lostItemId: post.item.id})
-            }
-          />
-        )}
+      {watchedItem && (
+        <AppButton
+          variant={watchedItem.matchCount > 0 ? 'primary' : 'secondary'}
+          label={t('items.matches.show', {matchCount: watchedItem.matchCount})}
+          onPress={() =>
+            navigation.navigate('Matches', {lostItemId: watchedItem.id})
+          }
+        />
+      )}
       {/* The key closes an open dialog when the list recycles this cell. */}
       <PostActions key={post.item.id} post={post} />
     </Card>

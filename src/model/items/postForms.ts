@@ -4,6 +4,7 @@ import {
   descriptionSchema,
   mosqueIdSchema,
   noteSchema,
+  timestampSchema,
 } from '@gate-finder/common/api';
 import {z} from 'zod';
 
@@ -44,7 +45,12 @@ export type FoundFormValues = z.infer<typeof foundFormSchema>;
 export const lostFormSchema = z.object({
   category: categorySchema,
   colour: colourSchema,
-  lostAt: z.string('lostAtRequired'),
+  lostAt: z
+    .string('lostAtRequired')
+    .refine(
+      lostAt => timestampSchema.safeParse(lostAt).success,
+      'lostAtRequired',
+    ),
   mosqueId: mosqueIdSchema,
   doorwayId: z.string().nullable(),
   description: descriptionSchema,

@@ -10,7 +10,7 @@ async function clearPhone({
   services,
   stores,
 }: AccountDependencies): Promise<void> {
-  const {photoFiles, secureStorage, storage} = services;
+  const {notifications, photoFiles, secureStorage, storage} = services;
 
   // First, so that a crash during the other writes cannot publish a post later.
   await stores.postQueue.resetValue();
@@ -26,6 +26,7 @@ async function clearPhone({
   await Promise.all(
     fileNames.map(fileName => photoFiles.deletePhoto(fileName)),
   );
+  await notifications.dismissAllNotifications();
 }
 
 /** Clears the server and then the phone. After `serverFailed`, the phone is unchanged. */

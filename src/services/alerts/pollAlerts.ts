@@ -1,5 +1,5 @@
-import type {LostItem} from '@gate-finder/common/api';
-import {listWatchedItems} from '../../model/items/alerts';
+import type {LostItem, MatchAlert} from '@gate-finder/common/api';
+import {listWatchedItems, type SeenAlert} from '../../model/items/alerts';
 import type {AccountDependencies} from '../account/accountDependencies';
 import {refreshOwnLostItems} from '../account/ownItems';
 import {ignoreNotFound} from '../api/ApiError';
@@ -12,6 +12,39 @@ export function getWatchedItems({ownLostItems, postQueue}: Stores): LostItem[] {
   return listWatchedItems(ownLostItems.getValue(), postQueue.getValue());
 }
 
+/** Returns the alerts that were sent. The others wait for the next poll. */
+async function sendSeenAlerts({
+  apiClient,
+  stores,
+}: AccountDependencies): Promise<SeenAlert[]> {
+  const {unsentSeenAlerts} = stores.alertPoll.getValue();
+  const results = await Promise.allSettled(
+    unsentSeenAlerts.map(({id}) =>
+      apiClient.markAlertSeen(id).catch(ignoreNotFound),
+    ),
+  );
+  return unsentSeenAlerts.filter(
+    (_alert, index) => results[index].status === 'fulfilled',
+  );
+}
+
+async function notifyUnseenAlerts(
+  {services, stores}: AccountDependencies,
+  alerts: MatchAlert[],
+): Promise<void> {
+  const watchedIds = getWatchedItems(stores).map(({id}) => id);
+  const unseenAlerts = alerts.filter(
+    ({seen, lostItemId}) => !seen && watchedIds.includes(lostItemId),
+  );
+  if (unseenAlerts.length > 0) {
+    const {language} = stores.settings.getValue();
+    await services.notifications
+      .displayNotification(createMatchNotification(unseenAlerts, language))
+      // iOS may reject without the permission, and the poll must still advance.
+      .catch(() => undefined);
+  }
+}
+
 /**
  * Fetches new alerts and current match counts, and raises at most one
  * notification. After a rejection, the next poll fetches the same alerts again.
@@ -19,15 +52,13 @@ export function getWatchedItems({ownLostItems, postQueue}: Stores): LostItem[] {
 export async function pollAlerts(
   dependencies: AccountDependencies,
 ): Promise<void> {
-  const {apiClient, services, stores} = dependencies;
+  const {apiClient, stores} = dependencies;
   if (getWatchedItems(stores).length === 0) {
     return;
   }
-  const {since, knownAlertIds, unsentSeenAlerts} = stores.alertPoll.getValue();
+  const {since, knownAlertIds} = stores.alertPoll.getValue();
 
-  for (const {id} of unsentSeenAlerts) {
-    await apiClient.markAlertSeen(id).catch(ignoreNotFound);
-  }
+  const sentSeenAlerts = await sendSeenAlerts(dependencies);
   const {items: alerts, nextSince} = await fetchAllPages(query =>
     apiClient.listAlerts({...query, since: since ?? undefined}),
   );
@@ -36,27 +67,16 @@ export async function pollAlerts(
   await refreshOwnLostItems(dependencies);
   await refreshMatchCache(dependencies, newAlerts);
 
-  // Stored before the notification is raised, so that a restart cannot repeat it.
+  // Precedes the write below, so that a kill between them cannot lose the
+  // notification. The next poll then raises it again under the same id.
+  await notifyUnseenAlerts(dependencies, newAlerts);
   await stores.alertPoll.updateValue(current => ({
     since: nextSince,
     knownAlertIds: alerts
       .filter(({createdAt}) => Date.parse(createdAt) >= Date.parse(nextSince))
       .map(({id}) => id),
     unsentSeenAlerts: current.unsentSeenAlerts.filter(
-      alert => !unsentSeenAlerts.includes(alert),
+      alert => !sentSeenAlerts.includes(alert),
     ),
   }));
-
-  const watchedIds = getWatchedItems(stores).map(({id}) => id);
-  const unseenAlerts = newAlerts.filter(
-    ({seen, lostItemId}) => !seen && watchedIds.includes(lostItemId),
-  );
-  if (unseenAlerts.length > 0) {
-    await services.notifications.displayNotification(
-      createMatchNotification(
-        unseenAlerts,
-        stores.settings.getValue().language,
-      ),
-    );
-  }
 }

@@ -14,6 +14,8 @@ export function startPollSchedule(
 ): Unsubscribe {
   const {appLifecycle, backgroundFetch, networkMonitor} = services;
   let timer: ReturnType<typeof setInterval> | undefined;
+  /** Null at launch, when an earlier launch's background schedule may exist. */
+  let isScheduled: boolean | null = null;
 
   function pollInForeground(): void {
     if (appLifecycle.isForeground()) {
@@ -24,13 +26,16 @@ export function startPollSchedule(
   // Polling in the foreground continues when the platform refuses a schedule.
   function updateSchedule(): void {
     const hasWatchedItems = getWatchedItems(stores).length > 0;
-    if (hasWatchedItems && timer === undefined) {
+    if (hasWatchedItems === isScheduled) {
+      return;
+    }
+    isScheduled = hasWatchedItems;
+    if (hasWatchedItems) {
       timer = setInterval(pollInForeground, POLL_INTERVAL_MS);
       backgroundFetch.startSchedule(runPoll).catch(() => undefined);
       runPoll();
-    } else if (!hasWatchedItems && timer !== undefined) {
+    } else {
       clearInterval(timer);
-      timer = undefined;
       backgroundFetch.stopSchedule().catch(() => undefined);
     }
   }

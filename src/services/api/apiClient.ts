@@ -1,8 +1,5 @@
-import {
-  verifyReceiptResponseSchema,
-  type VerifyReceiptRequest,
-  type VerifyReceiptResponse,
-} from '@gate-finder/common/api';
+import {verifyReceiptResponseSchema} from '@gate-finder/common/api';
+import type {StorePurchase} from '../../types/billing';
 import type {Services} from '../../types/services';
 import type {Stores} from '../storage/loadStores';
 import {ApiError, hasErrorCode} from './ApiError';
@@ -15,7 +12,8 @@ import {createSession} from './session';
  * secret cannot be written.
  */
 export interface ApiClient extends ItemEndpoints {
-  verifyEntitlement(body: VerifyReceiptRequest): Promise<VerifyReceiptResponse>;
+  /** Resolves to the server's `isPro`, and stores it in the entitlement. */
+  verifyEntitlement(purchase: StorePurchase): Promise<boolean>;
   /** Aborts the calls in flight, and rejects every later one. */
   closeClient(): void;
   /**
@@ -56,16 +54,24 @@ export function createApiClient(services: Services, stores: Stores): ApiClient {
     return sendAuthenticated({...request, signal});
   }
 
-  function verifyEntitlement({
+  async function verifyEntitlement({
     platform,
     receipt,
-  }: VerifyReceiptRequest): Promise<VerifyReceiptResponse> {
-    return sendUnlessClosed({
+    transactionId,
+  }: StorePurchase): Promise<boolean> {
+    const {isPro} = await sendUnlessClosed({
       method: 'POST',
       url: '/entitlements/verify',
       data: {platform, receipt},
       responseSchema: verifyReceiptResponseSchema,
     });
+    // A new purchase may have replaced this one during the request.
+    await stores.entitlement.updateValue(entitlement =>
+      entitlement.purchase?.transactionId === transactionId
+        ? {...entitlement, isPro, isVerified: true}
+        : entitlement,
+    );
+    return isPro;
   }
 
   /** The receipt may be unverified yet, or may have moved to another account. */
@@ -79,7 +85,7 @@ export function createApiClient(services: Services, stores: Stores): ApiClient {
       if (
         hasErrorCode(error, 'entitlementRequired') &&
         purchase !== null &&
-        (await verifyEntitlement(purchase)).isPro
+        (await verifyEntitlement(purchase))
       ) {
         return sendUnlessClosed(request);
       }

@@ -50,16 +50,9 @@ export function createEntitlementService(
 
   async function verifyStoredPurchase(): Promise<void> {
     const {purchase, isVerified} = store.getValue();
-    if (purchase === null || isVerified) {
-      return;
+    if (purchase !== null && !isVerified) {
+      await apiClient.verifyEntitlement(purchase);
     }
-    const {isPro} = await apiClient.verifyEntitlement(purchase);
-    // A reset or a new purchase may have replaced it during the request.
-    await store.updateValue(entitlement =>
-      isStored(purchase)
-        ? {...entitlement, isPro, isVerified: true}
-        : entitlement,
-    );
   }
 
   /** A step that fails changes nothing, and the next run repeats it. */

@@ -49,6 +49,8 @@ async function prepareNotification(
       channelId: channel.id,
       smallIcon: 'ic_notification',
       color: colors.header,
+      // A reminder keeps its id when it gets a new time, and must sound again.
+      onlyAlertOnce: channel.id === 'matches',
       pressAction: {id: 'default', launchActivity: 'default'},
     },
     ios: {sound: 'default'},
@@ -98,6 +100,7 @@ export const notifications: Notifications = {
       await prepareNotification(notification, Date.now()),
     );
   },
+  dismissAllNotifications: () => notifee.cancelDisplayedNotifications(),
   replaceSchedule: schedule =>
     enqueueScheduleUpdate(() => replaceTriggers(schedule)),
   subscribeToPresses,

@@ -128,7 +128,7 @@ export const items = {
     message:
       'Post objects only: no people, personal details, adverts or anything offensive. We remove posts that break the terms of use, and may ban the poster.',
     read: 'Read the terms of use',
-    accept: 'Accept and post',
+    accept: 'Accept and continue',
   },
   myPosts: {
     title: 'My posts',

@@ -133,7 +133,7 @@ export const items: Translation<typeof english, 'id'> = {
     message:
       'Kirim barang saja: tanpa orang, data pribadi, iklan, atau hal yang tidak pantas. Kiriman yang melanggar ketentuan penggunaan kami hapus, dan pengirimnya dapat diblokir.',
     read: 'Baca ketentuan penggunaan',
-    accept: 'Setuju dan kirim',
+    accept: 'Setuju dan lanjutkan',
   },
   myPosts: {
     title: 'Kiriman saya',

@@ -130,7 +130,7 @@ export const items: Translation<typeof english, 'tr'> = {
     message:
       'Yalnızca eşya paylaşın: insan, kişisel bilgi, reklam veya uygunsuz içerik olmasın. Kullanım koşullarına uymayan ilanlar kaldırılır, ilanı veren yasaklanabilir.',
     read: 'Kullanım koşullarını oku',
-    accept: 'Kabul et ve gönder',
+    accept: 'Kabul et ve devam et',
   },
   myPosts: {
     title: 'İlanlarım',
