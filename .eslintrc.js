@@ -73,6 +73,7 @@ module.exports = {
         '@typescript-eslint/no-explicit-any': 'error',
       },
     },
+    {files: ['*.mjs'], parserOptions: {ecmaVersion: 'latest'}},
     {files: ['**/__tests__/**', 'e2e/**'], env: {jest: true, node: true}},
     {
       files: ['benchmarks/**', 'dev/**', 'scripts/**'],

@@ -113,8 +113,17 @@ describe('noteSchema', () => {
     },
   );
 
-  it('accepts 140 emoji', () => {
-    expect(getErrorCodes(noteSchema, '👟'.repeat(140))).toEqual([]);
+  it.each(['👟', '❤️', '👍🏽', '🇸🇦', '👨‍👩‍👧‍👦', 'بَّ'])(
+    'accepts 140 of %s',
+    character => {
+      expect(getErrorCodes(noteSchema, character.repeat(140))).toEqual([]);
+    },
+  );
+
+  it('rejects one letter with thousands of marks', () => {
+    expect(getErrorCodes(noteSchema, `a${'\u0301'.repeat(3000)}`)).toEqual([
+      'textTooLong',
+    ]);
   });
 
   it('rejects 141 characters', () => {

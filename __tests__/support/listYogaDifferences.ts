@@ -3,7 +3,7 @@ import {execFileSync} from 'node:child_process';
 import path from 'node:path';
 import {StyleSheet} from 'react-native';
 
-const SCRIPT_PATH = path.join(__dirname, 'printYogaDifferences.mts');
+const SCRIPT_PATH = path.join(__dirname, 'printYogaDifferences.mjs');
 
 function toStyledView(element) {
   if (typeof element === 'string') {
@@ -28,7 +28,7 @@ function toStyledView(element) {
 export function listYogaDifferences() {
   const input = JSON.stringify(toStyledView(screen.toJSON()));
   return JSON.parse(
-    execFileSync(process.execPath, ['--import', 'tsx', SCRIPT_PATH], {
+    execFileSync(process.execPath, [SCRIPT_PATH], {
       input,
       encoding: 'utf8',
     }),

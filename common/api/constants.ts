@@ -47,7 +47,7 @@ export type StorePlatform = (typeof STORE_PLATFORMS)[number];
 export const APPLICATION_ID = 'com.pilgrimgatefinder';
 export const PRO_PRODUCT_ID = 'com.pilgrimgatefinder.pro';
 
-/** Text lengths are counted in Unicode code points. */
+/** Text lengths are counted by `countCharacters`. */
 export const MAX_NOTE_LENGTH = 140;
 export const MAX_DESCRIPTION_LENGTH = 200;
 

@@ -1,3 +1,5 @@
+import {countGraphemes} from 'unicode-segmenter/grapheme';
+
 const ARABIC_INDIC_ZERO = 0x0660;
 const URDU_ZERO = 0x06f0;
 
@@ -10,7 +12,16 @@ export function toWesternDigits(text: string): string {
   });
 }
 
-/** Counts Unicode code points, as PostgreSQL's `char_length` does. */
+/** The longest emoji has 15 UTF-16 code units. */
+const MAX_CODE_UNITS_PER_CHARACTER = 16;
+
+/**
+ * Counts characters as a reader sees them: an emoji, or a letter with its marks,
+ * is one. Marks can be stacked without limit, so the text's size also counts.
+ */
 export function countCharacters(text: string): number {
-  return Array.from(text).length;
+  return Math.max(
+    countGraphemes(text),
+    Math.ceil(text.length / MAX_CODE_UNITS_PER_CHARACTER),
+  );
 }

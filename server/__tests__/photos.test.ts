@@ -58,13 +58,13 @@ describe('an uploaded photo', () => {
   });
 
   it.each([180, 480])(
-    'has a thumbnail within 18 KB even for %i px of noise',
+    'has a thumbnail within 17.6 KB even for %i px of noise',
     async sidePx => {
       const {size} = await uploadAndReadMetadata(
         createNoiseImage(sidePx).threshold().png(),
         'thumbnail',
       );
-      expect(size).toBeLessThanOrEqual(18_000);
+      expect(size).toBeLessThanOrEqual(17_600);
     },
   );
 

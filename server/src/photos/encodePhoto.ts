@@ -13,7 +13,7 @@ const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const FULL_SIZE_SETTINGS: JpegSettings = {maxSidePx: 1280, quality: 80};
 
 /** Keeps a feed page of 20 items, with its JSON, under 400 KB. */
-const MAX_THUMBNAIL_BYTES = 18_000;
+const MAX_THUMBNAIL_BYTES = 17_600;
 /** Tried in order until the thumbnail fits. The last fits even for noise. */
 const THUMBNAIL_SETTINGS: JpegSettings[] = [
   {maxSidePx: 480, quality: 60},
