@@ -74,16 +74,19 @@ describe('the photo check', () => {
     expect(countRequests(server, 'POST /photos')).toBe(0);
   });
 
-  it('blocks posting when the check fails to run', async () => {
-    services.faceDetector.setFailing(true);
+  it.each(['faceDetector', 'photoResizer'])(
+    'blocks posting when the %s fails',
+    async serviceName => {
+      services[serviceName].setFailing(true);
 
-    await postFoundItem(services);
+      await postFoundItem(services);
 
-    expect(
-      screen.getByRole('alert', {name: /could not be checked/}),
-    ).toBeVisible();
-    expect(countRequests(server, 'POST /photos')).toBe(0);
-  });
+      expect(
+        screen.getByRole('alert', {name: /could not be checked/}),
+      ).toBeVisible();
+      expect(countRequests(server, 'POST /photos')).toBe(0);
+    },
+  );
 
   it('blocks an edit whose new photo shows a face', async () => {
     await postFoundItem(services);
@@ -141,6 +144,25 @@ describe('the form', () => {
     await enterText('Note (optional)', '٠٥٠١٢٣٤٥٦٧');
 
     expect(screen.getByText(/^Remove the phone number/)).toBeVisible();
+  });
+
+  it('leaves scrolling to the form, which lifts the note above the keyboard', async () => {
+    await pressControl('Report found item');
+
+    expect(screen.getByLabelText('Note (optional)')).toHaveProp(
+      'scrollEnabled',
+      false,
+    );
+  });
+
+  it('keeps its photo when a second pick is cancelled', async () => {
+    await fillFoundForm(services);
+    services.photoPicker.setOutcome('cancelled');
+
+    await pressControl('Choose photo');
+    await pressControl('Post');
+
+    expect(listServerItems(server)).toHaveLength(1);
   });
 
   it('asks before discarding a typed note', async () => {

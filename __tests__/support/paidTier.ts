@@ -1,3 +1,4 @@
+import {PRO_ENTITLEMENT} from './itemPhone';
 import {
   createSavedGate,
   createTestServices,
@@ -8,16 +9,7 @@ import {
 /** Returns the fakes of an offline Pro user whose active gate is Makkah's 79. */
 export function createProServices(storedValues = {}) {
   return createTestServices({
-    entitlement: {
-      isPro: true,
-      isVerified: true,
-      purchase: {
-        platform: 'android',
-        receipt: 'dev-1',
-        transactionId: '1',
-        purchasedAtMs: 0,
-      },
-    },
+    entitlement: PRO_ENTITLEMENT,
     savedGates: [createSavedGate('mk-79')],
     ...storedValues,
   });

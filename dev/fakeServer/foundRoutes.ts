@@ -6,6 +6,7 @@ import {
   updateFoundItemSchema,
   type FoundItem,
 } from '@gate-finder/common/api';
+import {isExpired} from '../../src/model/items/feed';
 import {createPage, getRow, listOwnRows, listVisibleItems} from './queries';
 import {RouteError, type RouteHandlers, type ServerState} from './serverState';
 
@@ -15,6 +16,14 @@ function attachPhoto(state: ServerState, photoId: string): void {
     throw new RouteError('photoNotFound');
   }
   photo.isAttached = true;
+}
+
+export function expireFoundItems(state: ServerState, now: string): void {
+  for (const {item} of state.foundRows) {
+    if (isExpired(item, Date.parse(now))) {
+      item.status = 'removed';
+    }
+  }
 }
 
 export const foundRoutes: RouteHandlers = {

@@ -5,7 +5,7 @@ import {
 import type {InternalAxiosRequestConfig} from 'axios';
 import {ZodError} from 'zod';
 import {accountRoutes} from './accountRoutes';
-import {foundRoutes} from './foundRoutes';
+import {expireFoundItems, foundRoutes} from './foundRoutes';
 import {lostRoutes} from './lostRoutes';
 import {syncAlerts} from './matching';
 import {RouteError, type ServerState} from './serverState';
@@ -47,6 +47,7 @@ export async function handleRequest(
   }
 
   try {
+    expireFoundItems(state, now);
     syncAlerts(state, now);
     const body = await ROUTE_HANDLERS[route]({
       state,

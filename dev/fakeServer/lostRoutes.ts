@@ -4,6 +4,7 @@ import {
   updateLostItemSchema,
   type LostItem,
 } from '@gate-finder/common/api';
+import {syncAlerts} from './matching';
 import {createPage, getRow, listOwnRows, listVisibleAlerts} from './queries';
 import {RouteError, type RouteHandlers, type RouteRequest} from './serverState';
 
@@ -51,17 +52,19 @@ export const lostRoutes: RouteHandlers = {
       unseenMatchCount: 0,
     };
     state.lostRows.unshift({ownerId: userId, isDeleted: false, item});
-    return item;
+    syncAlerts(state, now);
+    return addMatchCounts(request, item);
   },
 
   'PATCH /lost/:id': request => {
-    const {state, userId, id, body} = request;
+    const {state, userId, id, body, now} = request;
     const row = getRow(listOwnRows(state.lostRows, userId), id);
     const item = {...row.item, ...updateLostItemSchema.parse(body)};
     if (item.status === 'open') {
       assertEntitlement(request);
     }
     row.item = item;
+    syncAlerts(state, now);
     return addMatchCounts(request, item);
   },
 

@@ -1,11 +1,9 @@
 import {
-  FOUND_ITEM_LIFETIME_DAYS,
   pageQuerySchema,
   type FoundItem,
   type MatchAlert,
   type Page,
 } from '@gate-finder/common/api';
-import {millisecondsInDay} from 'date-fns/constants';
 import {RouteError, type ItemRow, type RouteRequest} from './serverState';
 
 export function listOwnRows<Item>(
@@ -36,21 +34,15 @@ export function createPage<Item>(items: Item[], query: unknown): Page<Item> {
   };
 }
 
-/** Leaves out items that are deleted, expired, reported or by a blocked poster. */
-export function listVisibleItems({
-  state,
-  userId,
-  now,
-}: RouteRequest): FoundItem[] {
-  const cutoffMs =
-    Date.parse(now) - FOUND_ITEM_LIFETIME_DAYS * millisecondsInDay;
+/** Leaves out items that are deleted, removed, reported or by a blocked poster. */
+export function listVisibleItems({state, userId}: RouteRequest): FoundItem[] {
   const reports = state.reports.filter(report => report.userId === userId);
   const blocks = state.blocks.filter(block => block.userId === userId);
   return state.foundRows
     .filter(
       ({ownerId, isDeleted, item}) =>
         !isDeleted &&
-        Date.parse(item.createdAt) > cutoffMs &&
+        item.status !== 'removed' &&
         !reports.some(({foundItemId}) => foundItemId === item.id) &&
         !blocks.some(({posterId}) => posterId === ownerId),
     )

@@ -7,7 +7,6 @@ export interface FakeCameraPreview {
   (props: CameraPreviewProps): null;
   /** True while the component is mounted with `isActive`. */
   isActive(): boolean;
-  setCaptureFailing(isFailing: boolean): void;
   /** Calls `onError` of the mounted component. */
   emitError(error: Error): void;
 }
@@ -18,12 +17,8 @@ export function createFakeCameraPreview(
 ): FakeCameraPreview {
   const {useRecordedProps, isMounted, getProps} =
     createPropsRecorder<CameraPreviewProps>('CameraPreview');
-  let isCaptureFailing = false;
 
   async function capturePhoto(): Promise<string> {
-    if (isCaptureFailing) {
-      throw new Error('capturePhoto failed: isCaptureFailing=true');
-    }
     return photoFiles.createTemporaryFile('captured');
   }
 
@@ -35,9 +30,6 @@ export function createFakeCameraPreview(
 
   return Object.assign(CameraPreview, {
     isActive: () => isMounted() && getProps().isActive,
-    setCaptureFailing(isFailing: boolean) {
-      isCaptureFailing = isFailing;
-    },
     emitError: (error: Error) => getProps().onError(error),
   });
 }

@@ -10,24 +10,16 @@ export interface FakeLocationProvider extends LocationProvider {
   /** Delivers `position` to the active watches only. */
   emitPosition(position: Position): void;
   emitError(code: LocationErrorCode): void;
-  /** Sets the first fix of each later watch, delivered asynchronously. */
-  setInitialPosition(position: Position | null): void;
   getActiveWatchCount(): number;
 }
 
 export function createFakeLocationProvider(): FakeLocationProvider {
   const watches = new Set<Watch>();
-  let initialPosition: Position | null = null;
 
   return {
     watchPosition(onPosition, onError) {
       const watch = {onPosition, onError};
       watches.add(watch);
-      Promise.resolve(initialPosition).then(position => {
-        if (position && watches.has(watch)) {
-          onPosition(position);
-        }
-      });
       return () => {
         watches.delete(watch);
       };
@@ -35,9 +27,6 @@ export function createFakeLocationProvider(): FakeLocationProvider {
     emitPosition: position =>
       [...watches].forEach(watch => watch.onPosition(position)),
     emitError: code => [...watches].forEach(watch => watch.onError(code)),
-    setInitialPosition(position) {
-      initialPosition = position;
-    },
     getActiveWatchCount: () => watches.size,
   };
 }

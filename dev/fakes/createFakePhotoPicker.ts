@@ -1,4 +1,4 @@
-import type {PhotoPicker, PhotoSource} from '../../src/types/photos';
+import type {PhotoPicker} from '../../src/types/photos';
 import {createFakePhotoFiles} from './createFakePhotoFiles';
 
 export type PhotoPickerOutcome = 'picked' | 'cancelled' | 'failed';
@@ -6,18 +6,15 @@ export type PhotoPickerOutcome = 'picked' | 'cancelled' | 'failed';
 export interface FakePhotoPicker extends PhotoPicker {
   /** The default is `picked`. */
   setOutcome(outcome: PhotoPickerOutcome): void;
-  getRequestedSources(): PhotoSource[];
 }
 
 export function createFakePhotoPicker(
   photoFiles = createFakePhotoFiles(),
 ): FakePhotoPicker {
-  const requestedSources: PhotoSource[] = [];
   let outcome: PhotoPickerOutcome = 'picked';
 
   return {
     async pickPhoto(source) {
-      requestedSources.push(source);
       if (outcome === 'failed') {
         throw new Error(`pickPhoto failed: source=${source}`);
       }
@@ -28,6 +25,5 @@ export function createFakePhotoPicker(
     setOutcome(value) {
       outcome = value;
     },
-    getRequestedSources: () => [...requestedSources],
   };
 }

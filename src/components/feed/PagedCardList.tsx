@@ -13,11 +13,9 @@ import {colors, spacing} from '../../utils/theme';
 import {AppButton} from '../AppButton';
 import {Banner} from '../Banner';
 import {LoadingState} from '../LoadingState';
+import {NO_SCROLL_ANCHOR} from '../noScrollAnchor';
 import {ConnectionErrorState} from './ConnectionErrorState';
 import {StaleListNotice} from './StaleListNotice';
-
-/** By default FlashList keeps the first row in place, which hides a new one above it. */
-export const NO_SCROLL_ANCHOR = {disabled: true};
 
 interface PagedCardListProps<Item> {
   view: ListView<Item>;

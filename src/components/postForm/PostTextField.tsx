@@ -26,6 +26,8 @@ export function PostTextField({name}: PostTextFieldProps): ReactElement {
       hint={`${isolateLeftToRight(counter)} · ${t(`items.form.${name}Hint`)}`}
       errorMessage={errorMessage}
       multiline
+      // iOS leaves a multiline input behind the keyboard if it scrolls itself.
+      scrollEnabled={false}
       value={value}
       onChangeText={setValue}
     />
