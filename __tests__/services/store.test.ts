@@ -43,6 +43,14 @@ describe('createStore', () => {
     expect(store.getValue()).toBe(5);
   });
 
+  it('refuses to write a value that the next launch could not read', async () => {
+    const {storage, store} = await createCounterStore();
+
+    await expect(store.updateValue(() => NaN)).rejects.toThrow();
+
+    expect(storage.getEntries()).toEqual({});
+  });
+
   it.each(['', 'null', '{"version":1,"value":"5"}', '{"version":2,"value":5}'])(
     'backs up "%s" before overwriting it',
     async storedText => {

@@ -26,15 +26,13 @@ export function useOpenExternal(): ExternalActions {
       links.openUrl(url).catch(() => showMessage(t('common.openFailed')));
     },
     callPhoneNumber(phoneNumber) {
-      links
-        .openUrl(`tel:${phoneNumber}`)
-        .catch(() =>
-          showMessage(
-            t('common.callFailed', {
-              phoneNumber: isolateLeftToRight(phoneNumber),
-            }),
-          ),
-        );
+      links.openUrl(`tel:${phoneNumber}`).catch(() =>
+        showMessage(
+          t('common.callFailed', {
+            phoneNumber: isolateLeftToRight(phoneNumber),
+          }),
+        ),
+      );
     },
   };
 }

@@ -16,10 +16,9 @@ import {spacing} from '../../utils/theme';
 import {AppTextInput} from '../AppTextInput';
 import {Banner} from '../Banner';
 import {EmptyState} from '../EmptyState';
+import {NO_SCROLL_ANCHOR} from '../noScrollAnchor';
 import {DoorwayRow} from './DoorwayRow';
 
-/** By default FlashList scrolls to keep a row in view, which hides the best result. */
-const NO_SCROLL_ANCHOR = {disabled: true};
 /** The placeholder cannot wrap. */
 const MAX_SEARCH_FONT_SCALE = 1.15;
 

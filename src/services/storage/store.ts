@@ -45,7 +45,7 @@ export function createStore<Value>(
   storedText: string | null,
   {storage, idGenerator}: Pick<Services, 'storage' | 'idGenerator'>,
 ): Store<Value> {
-  const {key, version, defaultValue} = definition;
+  const {key, version, schema, defaultValue} = definition;
   const parsed =
     storedText === null ? null : parseStoredText(definition, storedText);
   const observable = createObservable(parsed ? parsed.value : defaultValue);
@@ -53,6 +53,8 @@ export function createStore<Value>(
   let unreadableText = parsed ? null : storedText;
 
   async function writeValue(value: Value): Promise<void> {
+    // An invalid value would make the whole store unreadable at the next launch.
+    schema.parse(value);
     if (unreadableText !== null) {
       await storage.setItem(
         `${key}.backup.${idGenerator.createUuid()}`,
