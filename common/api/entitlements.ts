@@ -11,7 +11,6 @@ export const verifyReceiptRequestSchema = z.object({
     .max(20_000)
     .refine(text => !text.includes('\0'), 'Must not contain NUL'),
 });
-export type VerifyReceiptRequest = z.input<typeof verifyReceiptRequestSchema>;
 
 export const playReceiptSchema = z.object({
   /** Play's original JSON, byte for byte. */
@@ -26,4 +25,3 @@ export const playReceiptSchema = z.object({
  * outcome is an error response.
  */
 export const verifyReceiptResponseSchema = z.object({isPro: z.boolean()});
-export type VerifyReceiptResponse = z.infer<typeof verifyReceiptResponseSchema>;

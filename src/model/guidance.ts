@@ -4,4 +4,4 @@ export * from './guidance/kaabaCompass';
 export * from './guidance/manualPosition';
 export * from './guidance/stabiliser';
 export * from './guidance/types';
-export type {Leg, OpenGroundLeg, RingLeg} from './routing/legs';
+export type {Leg} from './routing/legs';

@@ -9,6 +9,7 @@ import {
   type SaveMethod,
 } from '../../model/savedGates';
 import type {Services} from '../../types/services';
+import {getTimestamp} from '../../utils/timestamp';
 import type {Store} from '../storage/store';
 
 const PHOTO_MAX_EDGE_PX = 1600;
@@ -69,7 +70,7 @@ export function createSavedGateService(
         id: idGenerator.createUuid(),
         doorwayId: gate.doorwayId,
         gateNumber: gate.gateNumber,
-        savedAt: new Date(clock.getNowMs()).toISOString(),
+        savedAt: getTimestamp(clock),
         method,
         active: true,
         floor: null,
