@@ -29,9 +29,9 @@ function emitFix({accuracy = 8, timestamp = NOW_MS} = {}) {
   handleFix({coords: {latitude: 21.42, longitude: 39.82, accuracy}, timestamp});
 }
 
-function emitError(code, message) {
+function emitError(code) {
   const [, handleError] = Geolocation.watchPosition.mock.lastCall;
-  handleError({code, message});
+  handleError({code});
 }
 
 beforeEach(() => {
@@ -90,15 +90,28 @@ it.each([0, -1])('drops a fix with accuracy=%d', accuracy => {
 });
 
 it.each([
-  [1, 'permissionDenied'],
-  [2, 'unavailable'],
-  [3, 'unavailable'],
-])('maps error code %d to %s', (code, expected) => {
+  ['android', 1, 'permissionDenied'],
+  ['android', 2, 'unavailable'],
+  ['ios', 1, 'permissionDenied'],
+])('maps %s error code %d to %s', (platform, code, expected) => {
+  loadProvider(platform);
   const {onError} = startWatch();
 
-  emitError(code, 'failure');
+  emitError(code);
 
   expect(onError).toHaveBeenCalledWith(expected);
+});
+
+it.each([
+  ['android', 3],
+  ['ios', 2],
+])('ignores %s error code %d, which means no fix yet', (platform, code) => {
+  loadProvider(platform);
+  const {onError} = startWatch();
+
+  emitError(code);
+
+  expect(onError).not.toHaveBeenCalled();
 });
 
 it('clears the watch on unsubscribe', () => {

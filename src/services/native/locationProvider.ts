@@ -5,7 +5,7 @@ import Geolocation, {
 } from '@react-native-community/geolocation';
 import {Platform} from 'react-native';
 import type {Position} from '../../model/position';
-import type {LocationProvider} from '../../types/device';
+import type {LocationErrorCode, LocationProvider} from '../../types/device';
 
 const CONFIGURATION: GeolocationConfiguration = {
   skipPermissionRequests: true,
@@ -25,6 +25,21 @@ const WATCH_OPTIONS: GeolocationOptions = {
 };
 
 const PERMISSION_DENIED_CODE = 1;
+const POSITION_UNAVAILABLE_CODE = 2;
+
+/**
+ * Returns null when `code` means only that there is no fix yet. A reported error
+ * restarts the watch, and a first fix with no network needs continuous reception.
+ */
+function parseErrorCode(code: number): LocationErrorCode | null {
+  if (code === PERMISSION_DENIED_CODE) {
+    return 'permissionDenied';
+  }
+  // iOS reports disabled location services as a denied permission.
+  const isLocationDisabled =
+    Platform.OS === 'android' && code === POSITION_UNAVAILABLE_CODE;
+  return isLocationDisabled ? 'unavailable' : null;
+}
 
 function createPosition({coords, timestamp}: GeolocationResponse): Position {
   return {
@@ -48,10 +63,12 @@ export const locationProvider: LocationProvider = {
           onPosition(createPosition(fix));
         }
       },
-      ({code}) =>
-        onError(
-          code === PERMISSION_DENIED_CODE ? 'permissionDenied' : 'unavailable',
-        ),
+      ({code}) => {
+        const errorCode = parseErrorCode(code);
+        if (errorCode) {
+          onError(errorCode);
+        }
+      },
       WATCH_OPTIONS,
     );
     return () => Geolocation.clearWatch(watchId);
