@@ -38,6 +38,29 @@ it('gives the iOS app the version in package.json', () => {
   ]);
 });
 
+it('has the iOS usage texts that the device libraries require', () => {
+  expect(listMatches(infoPlist, /<key>(\w+UsageDescription)</g)).toEqual([
+    'NSCameraUsageDescription',
+    'NSLocationAlwaysAndWhenInUseUsageDescription',
+    'NSLocationWhenInUseUsageDescription',
+    'NSPhotoLibraryUsageDescription',
+  ]);
+});
+
+// Outside CI, patch-package does not fail the installation on a stale patch.
+it.each(readdirSync(path.join(ROOT_DIRECTORY, 'patches')))(
+  'installs the version that %s was written for',
+  fileName => {
+    const nameParts = path.basename(fileName, '.patch').split('+');
+    const expectedVersion = nameParts.pop();
+    const {version} = JSON.parse(
+      readProjectFile(path.join('node_modules', ...nameParts, 'package.json')),
+    );
+
+    expect(version).toBe(expectedVersion);
+  },
+);
+
 it.each(['ar', 'en', 'id', 'tr', 'ur'])(
   'translates the iOS name and every permission reason into %s',
   language => {
