@@ -5,7 +5,7 @@ export const en: PageText = {
   appName: 'Pilgrim Gate Finder',
   contactHeading: 'Contact us',
   contactFallback:
-    'Write to the developer’s address on the app’s page in the App Store or Google Play.',
+    'Write to the developer’s address on the app’s page in your app store.',
   pages: {
     privacy: {
       title: 'Privacy policy',
@@ -53,7 +53,7 @@ export const en: PageText = {
         ],
         [
           'Your purchase',
-          'The paid features are a one-time purchase that does not expire. The App Store or Google Play handles payment and refunds. Match alerts need a network connection, and can be delayed while the app is closed.',
+          'The paid features are a one-time purchase that does not expire. Your app store handles payment and refunds. Match alerts need a network connection, and can be delayed while the app is closed.',
         ],
       ],
     },

@@ -5,7 +5,7 @@ export const id: PageText = {
   appName: 'Pilgrim Gate Finder',
   contactHeading: 'Hubungi kami',
   contactFallback:
-    'Kirim pesan ke alamat pengembang yang tercantum di halaman aplikasi di App Store atau Google Play.',
+    'Kirim pesan ke alamat pengembang yang tercantum di halaman aplikasi di toko aplikasi Anda.',
   pages: {
     privacy: {
       title: 'Kebijakan privasi',
@@ -53,7 +53,7 @@ export const id: PageText = {
         ],
         [
           'Pembelian Anda',
-          'Fitur berbayar dibeli satu kali dan tidak kedaluwarsa. Pembayaran dan pengembalian dana ditangani App Store atau Google Play. Pemberitahuan kecocokan memerlukan jaringan, dan bisa terlambat saat aplikasi ditutup.',
+          'Fitur berbayar dibeli satu kali dan tidak kedaluwarsa. Pembayaran dan pengembalian dana ditangani toko aplikasi Anda. Pemberitahuan kecocokan memerlukan jaringan, dan bisa terlambat saat aplikasi ditutup.',
         ],
       ],
     },

@@ -5,7 +5,7 @@ export const tr: PageText = {
   appName: 'Pilgrim Gate Finder',
   contactHeading: 'Bize ulaşın',
   contactFallback:
-    'Uygulamanın App Store veya Google Play sayfasındaki geliştirici adresine yazın.',
+    'Uygulamanın mağaza sayfasındaki geliştirici adresine yazın.',
   pages: {
     privacy: {
       title: 'Gizlilik politikası',
@@ -53,7 +53,7 @@ export const tr: PageText = {
         ],
         [
           'Satın alma',
-          'Ücretli özellikler bir kez satın alınır ve süresi dolmaz. Ödeme ve iadeleri App Store veya Google Play yürütür. Eşleşme bildirimleri ağ bağlantısı gerektirir ve uygulama kapalıyken gecikebilir.',
+          'Ücretli özellikler bir kez satın alınır ve süresi dolmaz. Ödeme ve iadeleri uygulama mağazanız yürütür. Eşleşme bildirimleri ağ bağlantısı gerektirir ve uygulama kapalıyken gecikebilir.',
         ],
       ],
     },
