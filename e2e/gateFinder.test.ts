@@ -147,7 +147,7 @@ describe('offline', () => {
     await pickGate(phone, '79');
 
     await pressButton(phone, 'Help');
-    await waitForText(phone, 'Your gate · Grand Mosque');
+    await waitForText(phone, 'Your gate\nGrand Mosque');
     await pressButton(phone, 'Call 911');
 
     expect((await phone.getActivity()).openedUrls).toEqual(['tel:911']);

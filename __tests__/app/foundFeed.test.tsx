@@ -1,4 +1,5 @@
 import {DEFAULT_PAGE_SIZE} from '@gate-finder/common/api';
+import {getDoorway} from '@gate-finder/common/gates';
 import {FlashList} from '@shopify/flash-list';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {millisecondsInDay, millisecondsInMinute} from 'date-fns/constants';
@@ -8,6 +9,7 @@ import {
   advanceTimers,
   createSavedGate,
   createTestServices,
+  emitFix,
   enterText,
   pressControl,
   renderApp,
@@ -163,6 +165,22 @@ describe('an item’s page', () => {
     expect(screen.getByText('King Fahd Gate')).toBeVisible();
     expect(services.storage.getEntries().savedGates).toBe(expectedSavedGates);
   });
+
+  it.each([
+    ['mk-80', 'The gate is close. Look for 79'],
+    ['mk-79', 'You are at gate 79'],
+  ])(
+    'does not call the item’s gate "your gate" at %s',
+    async (doorwayId, expectedText) => {
+      await renderFeed(services);
+      await pressControl(SHOES_LABEL);
+      await pressControl('Guide me there');
+
+      await emitFix(services, getDoorway(doorwayId));
+
+      expect(screen.getByText(expectedText)).toBeVisible();
+    },
+  );
 
   it('shows the feed’s thumbnail when the full photo fails to load', async () => {
     await renderFeed(services);

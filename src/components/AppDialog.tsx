@@ -10,6 +10,7 @@ import {Modal, Portal} from 'react-native-paper';
 import {useRegisterDialog} from '../contexts/DialogContext';
 import {useServices} from '../contexts/ServicesContext';
 import {radii, spacing} from '../utils/theme';
+import {MAX_INDENTED_FONT_SCALE} from '../utils/typography';
 import {AppText} from './AppText';
 import {cardStyles} from './Card';
 import {DoubleTapGuard} from './DoubleTapGuard';
@@ -58,7 +59,11 @@ export function AppDialog({
           {maxHeight},
         ]}>
         <ScrollView contentContainerStyle={styles.content}>
-          <AppText role="heading" variant="subtitle" isCentered>
+          <AppText
+            role="heading"
+            variant="subtitle"
+            isCentered
+            maxFontSizeMultiplier={MAX_INDENTED_FONT_SCALE}>
             {title}
           </AppText>
           {message !== undefined && (
@@ -76,6 +81,10 @@ export function AppDialog({
 
 const styles = StyleSheet.create({
   dialog: {marginHorizontal: spacing.md, borderRadius: radii.hero},
-  content: {padding: spacing.lg, gap: spacing.sm},
+  content: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.lg,
+    gap: spacing.sm,
+  },
   message: {marginBottom: spacing.sm},
 });

@@ -26,6 +26,21 @@ export interface GuidanceText {
   notes: string[];
 }
 
+export interface GuidanceTarget extends Gate {
+  /** Only a saved gate is called "your gate". */
+  isSaved: boolean;
+}
+
+function formatTargetLine(
+  t: TFunction,
+  key: 'arrived' | 'lookForSign',
+  {gateNumber, isSaved}: GuidanceTarget,
+): string {
+  return t(isSaved ? `guidance.${key}` : `guidance.unsavedGate.${key}`, {
+    number: gateNumber,
+  });
+}
+
 /** Returns "Gate 5" or "Gate 81–83". */
 function formatShortName(t: TFunction, doorway: Doorway): string {
   return t('gates.numberedName', {
@@ -42,10 +57,11 @@ export function formatPositionSource(
     return t('guidance.fromGate', {name: formatShortName(t, source.doorway)});
   }
   const distance = formatDistance(t, source.accuracyM);
-  return t(
-    source.isApproximate ? 'guidance.approximate' : 'guidance.accuracy',
-    {distance},
-  );
+  if (!source.isApproximate) {
+    return t('guidance.accuracy', {distance});
+  }
+  // This line wraps in the dial's centre, and must keep a number with its unit.
+  return t('guidance.approximate', {distance: distance.replace(' ', '\u00a0')});
 }
 
 function getLineValues(
@@ -72,13 +88,13 @@ function formatLeg(t: TFunction, leg: Leg): string {
 function formatInstruction(
   t: TFunction,
   instruction: Instruction,
-  gate: Gate,
+  gate: GuidanceTarget,
 ): string {
   switch (instruction.kind) {
     case 'leaveTawaf':
       return t('guidance.leaveTawaf');
     case 'lookForSign':
-      return t('guidance.lookForSign', {number: gate.gateNumber});
+      return formatTargetLine(t, 'lookForSign', gate);
     case 'followRing':
       return t(`guidance.followRing.${instruction.mosqueSide}`);
     case 'goToStart':
@@ -128,7 +144,7 @@ function createText(
 export function formatGuidance(
   t: TFunction,
   guidance: Guidance,
-  gate: Gate,
+  gate: GuidanceTarget,
   locationAccess: PermissionStatus,
 ): GuidanceText {
   switch (guidance.state) {
@@ -154,7 +170,7 @@ export function formatGuidance(
       );
     case 'arrived':
       return createText(
-        t('guidance.arrived'),
+        formatTargetLine(t, 'arrived', gate),
         t('guidance.checkSign', {number: gate.gateNumber}),
       );
     case 'followSigns':

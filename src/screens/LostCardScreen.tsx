@@ -77,6 +77,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
   },
   content: {
+    flexGrow: 1,
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingBottom: spacing.md,

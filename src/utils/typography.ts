@@ -79,5 +79,5 @@ export function getMaxFontScale(variant: TextVariant): number {
   return Math.min(2, MAX_SCALED_FONT_SIZE / TEXT_VARIANTS[variant].fontSize);
 }
 
-/** For text beside an icon in a card, where a larger word would break at 320 dp. */
+/** For text in a dialog or beside an icon, where a larger word would break at 320 dp. */
 export const MAX_INDENTED_FONT_SCALE = 1.6;

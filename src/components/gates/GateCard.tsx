@@ -18,7 +18,7 @@ export function GateCard({gate, caption}: GateCardProps): ReactElement {
     <Card accessible>
       <GateSummary
         gate={gate}
-        caption={caption ? `${caption} · ${mosqueName}` : mosqueName}
+        caption={caption ? `${caption}\n${mosqueName}` : mosqueName}
       />
     </Card>
   );

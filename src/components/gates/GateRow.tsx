@@ -1,10 +1,19 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import {spacing} from '../../utils/theme';
 import {AppText} from '../AppText';
 import {cardStyles} from '../Card';
 import {Touchable} from '../Touchable';
 import {GateBadge} from './GateBadge';
+
+/** With less room, relative to their size, the texts wrap below the badge. */
+const MIN_TEXT_WIDTH_DP = 100;
 
 interface GateRowProps {
   gateNumbers: number[];
@@ -28,6 +37,8 @@ export function GateRow({
   style,
   onPress,
 }: GateRowProps): ReactElement {
+  const {fontScale} = useWindowDimensions();
+
   return (
     <Touchable
       accessibilityLabel={[label, ...notes, distance]
@@ -40,8 +51,10 @@ export function GateRow({
         isHighlighted && cardStyles.highlighted,
         style,
       ]}>
-      <GateBadge gateNumbers={gateNumbers} />
-      <View style={styles.texts}>
+      <View style={styles.badge}>
+        <GateBadge gateNumbers={gateNumbers} />
+      </View>
+      <View style={[styles.texts, {flexBasis: MIN_TEXT_WIDTH_DP * fontScale}]}>
         <View style={styles.nameRow}>
           <AppText variant="bodyStrong" style={styles.name}>
             {name}
@@ -61,8 +74,16 @@ export function GateRow({
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12},
-  texts: {flex: 1},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 12,
+    padding: 12,
+  },
+  // As wide as "81–83", so that the names line up.
+  badge: {minWidth: 78},
+  texts: {flexGrow: 1, flexShrink: 1},
   nameRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -30,7 +30,6 @@ export function GuidanceCard({gate}: GuidanceCardProps): ReactElement {
 
   return (
     <>
-      {guidance.isNearKaaba && <KaabaCompassRow gate={gate} />}
       <GuidanceSummary
         gate={gate}
         guidance={guidance}

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useGuidanceAnnouncement} from '../../hooks/useGuidanceAnnouncement';
+import {useSavedGates} from '../../hooks/useSavedGates';
 import {formatGateLabel} from '../../i18n/formatGate';
 import {formatGuidance, formatPositionSource} from '../../i18n/formatGuidance';
 import type {Gate} from '../../model/gate';
@@ -9,6 +10,7 @@ import type {Guidance} from '../../model/guidance';
 import type {PermissionStatus} from '../../types/device';
 import {AppText} from '../AppText';
 import {Dial} from './Dial';
+import {KaabaCompassRow} from './KaabaCompassRow';
 
 interface GuidanceSummaryProps {
   gate: Gate;
@@ -24,10 +26,14 @@ export function GuidanceSummary({
 }: GuidanceSummaryProps): ReactElement {
   const {t} = useTranslation();
   const {state, isNearKaaba} = guidance;
+  const isSaved = useSavedGates().some(
+    ({doorwayId, gateNumber}) =>
+      doorwayId === gate.doorwayId && gateNumber === gate.gateNumber,
+  );
   const {headline, instruction, notes} = formatGuidance(
     t,
     guidance,
-    gate,
+    {...gate, isSaved},
     locationAccess,
   );
   const sentence = [
@@ -45,38 +51,43 @@ export function GuidanceSummary({
   useGuidanceAnnouncement(guidance, sentence);
 
   return (
-    <View
-      accessible
-      role="img"
-      accessibilityLabel={sentence}
-      style={styles.summary}>
+    <>
       {isNearKaaba && (
-        <AppText variant="bodyStrong" isCentered>
-          {instruction}
-        </AppText>
+        <>
+          <AppText variant="bodyStrong" isCentered>
+            {instruction}
+          </AppText>
+          <KaabaCompassRow gate={gate} />
+        </>
       )}
-      <Dial gate={gate} guidance={guidance} />
-      {isNearKaaba && (
-        <AppText variant="caption" color="textSecondary" isCentered>
-          {t('guidance.onceOutside')}
+      <View
+        accessible
+        role="img"
+        accessibilityLabel={sentence}
+        style={styles.summary}>
+        <Dial gate={gate} guidance={guidance} />
+        {isNearKaaba && (
+          <AppText variant="caption" color="textSecondary" isCentered>
+            {t('guidance.onceOutside')}
+          </AppText>
+        )}
+        <AppText
+          variant={state === 'enRoute' ? 'captionStrong' : 'subtitle'}
+          isCentered>
+          {headline}
         </AppText>
-      )}
-      <AppText
-        variant={state === 'enRoute' ? 'captionStrong' : 'subtitle'}
-        isCentered>
-        {headline}
-      </AppText>
-      {!isNearKaaba && (
-        <AppText color="textSecondary" isCentered>
-          {instruction}
-        </AppText>
-      )}
-      {notes.map(note => (
-        <AppText key={note} variant="caption" color="gold" isCentered>
-          {note}
-        </AppText>
-      ))}
-    </View>
+        {!isNearKaaba && (
+          <AppText color="textSecondary" isCentered>
+            {instruction}
+          </AppText>
+        )}
+        {notes.map(note => (
+          <AppText key={note} variant="caption" color="gold" isCentered>
+            {note}
+          </AppText>
+        ))}
+      </View>
+    </>
   );
 }
 

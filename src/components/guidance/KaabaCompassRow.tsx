@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {formatKaabaCompass} from '../../i18n/formatKaabaCompass';
 import {createGate, type Gate} from '../../model/gate';
 import {computeKaabaCompass} from '../../model/guidance';
+import {MAX_INDENTED_FONT_SCALE} from '../../utils/typography';
 import {AppText} from '../AppText';
 import {KaabaPicture} from './KaabaPicture';
 
@@ -27,14 +28,20 @@ export function KaabaCompassRow({
     <View accessible style={styles.row}>
       <KaabaPicture bearingDeg={compass.bearingDeg} />
       <View style={styles.texts}>
-        <AppText variant="captionStrong" color="gold">
+        <AppText
+          variant="captionStrong"
+          color="gold"
+          maxFontSizeMultiplier={MAX_INDENTED_FONT_SCALE}>
           {formatKaabaCompass(
             t,
             compass,
             createGate(doorway, gate.gateNumber).gateNumber,
           )}
         </AppText>
-        <AppText variant="caption" color="textSecondary">
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_INDENTED_FONT_SCALE}>
           {t('guidance.kaaba.legend')}
         </AppText>
       </View>

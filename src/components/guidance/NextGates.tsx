@@ -61,7 +61,7 @@ export function NextGateButtons({doorways}: NextGatesProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  column: {gap: spacing.xs},
+  column: {gap: 2},
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

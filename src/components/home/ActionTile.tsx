@@ -36,14 +36,13 @@ export function ActionTile({
 
 const styles = StyleSheet.create({
   tile: {
-    flexGrow: 1,
-    flexShrink: 1,
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    minWidth: 80,
-    minHeight: 72,
-    padding: spacing.xs,
+    minHeight: 64,
+    paddingHorizontal: 2,
+    paddingVertical: spacing.xs,
   },
   primary: {backgroundColor: colors.primary, borderColor: colors.primary},
 });

@@ -6,7 +6,7 @@ import {LostCardTile} from '../lostCard/LostCardTile';
 import {ActionTile} from './ActionTile';
 
 /** Tiles wrap in pairs, so a narrow screen or large text has two rows of two. */
-const MIN_PAIR_WIDTH_DP = 172;
+const MIN_PAIR_WIDTH_DP = 160;
 
 interface HomeActionsProps {
   hasGate: boolean;

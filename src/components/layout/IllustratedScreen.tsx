@@ -109,15 +109,15 @@ const styles = StyleSheet.create({
   mosque: {
     flex: 1,
     minWidth: 80,
-    height: 84,
+    height: 76,
     alignSelf: 'flex-end',
     marginEnd: spacing.sm,
   },
   content: {
     flexGrow: 1,
-    gap: 12,
+    gap: spacing.sm,
     marginTop: -OVERLAP_DP,
     paddingHorizontal: spacing.md,
-    paddingBottom: 12,
+    paddingBottom: spacing.sm,
   },
 });

@@ -7,6 +7,7 @@ import {BilingualText} from './BilingualText';
 
 /** A phone number typed with no spaces fits one line of a 320 dp screen. */
 const MAX_FONT_SCALE = 1.4;
+const ARABIC_SCRIPT_PATTERN = /[\u0600-\u06ff]/;
 
 interface ContactRowProps {
   field: keyof LostCard;
@@ -29,6 +30,8 @@ export function ContactRow({
         formatText={t => t(`paid.lostCard.${field}`)}
       />
       <AppText
+        // A volunteer reads it, so its typeface follows its script.
+        language={ARABIC_SCRIPT_PATTERN.test(text) ? 'ar' : 'en'}
         variant="subtitle"
         isCentered
         maxFontSizeMultiplier={MAX_FONT_SCALE}>

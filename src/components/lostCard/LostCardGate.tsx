@@ -43,6 +43,8 @@ export function LostCardGate({
 
 const styles = StyleSheet.create({
   panel: {
+    flexGrow: 1,
+    justifyContent: 'center',
     padding: spacing.sm,
     borderRadius: radii.xl,
     backgroundColor: colors.gold,

@@ -21,7 +21,7 @@ export function LostCardLines({
   const {t} = useTranslation();
   const key = hasGate ? 'paid.lostCard.line' : 'paid.lostCard.lineWithoutGate';
   return (
-    <View>
+    <View style={styles.lines}>
       {LANGUAGES.map((language, index) => (
         <View key={language} style={[styles.line, index > 0 && styles.divider]}>
           <AppText
@@ -38,6 +38,7 @@ export function LostCardLines({
 }
 
 const styles = StyleSheet.create({
-  line: {paddingVertical: spacing.xs},
+  lines: {flexGrow: 2},
+  line: {flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.xs},
   divider: {borderTopWidth: 1, borderColor: colors.ripple},
 });

@@ -8,6 +8,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Modal} from 'react-native';
 import {useStablePosition} from '../../hooks/useStablePosition';
+import {findMosqueAt} from '../../model/geometry';
 import {AppButton} from '../AppButton';
 import {DoorwayPicker} from '../gates/DoorwayPicker';
 import {LocationAccessButton} from '../gates/LocationAccessButton';
@@ -55,7 +56,10 @@ export function GateChooser({
         }>
         <DoorwayPicker
           mosqueId={mosqueId}
-          position={position}
+          // From another city, number order is more useful than distance.
+          position={
+            position && findMosqueAt(position) === mosqueId ? position : null
+          }
           header={<MosqueChips mosqueId={mosqueId} onSelect={setMosqueId} />}
           introduction={
             <>

@@ -56,6 +56,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: 68,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
   },
   name: {flexShrink: 1},
 });

@@ -27,6 +27,10 @@ export const guidance: Translation<typeof english, 'ar'> = {
   total: 'أولًا إلى {{name}} · المسافة كلها {{distance}}',
   madinahGap: 'قد يكون الطريق بين البابين 35 و37 مغلقًا',
   arrived: 'أنت عند بابك',
+  unsavedGate: {
+    lookForSign: 'الباب قريب. ابحث عن الرقم {{number}}',
+    arrived: 'أنت عند باب {{number}}',
+  },
   checkSign: 'تأكد أن الرقم على اللافتة {{number}}',
   followSigns:
     'باب {{number}} ليس في خريطتنا. اتبع اللافتات من باب {{mappedNumber}}',

@@ -3,7 +3,7 @@ import type {help as english} from '../en/help';
 
 export const help: Translation<typeof english, 'ar'> = {
   title: 'مساعدة',
-  stopTitle: 'تهت؟ تنحَّ جانبًا',
+  stopTitle: 'ضللت الطريق؟ تنحَّ جانبًا',
   stopMessage: 'سِر مع الناس حتى تصل إلى مكان هادئ، ولا تمشِ عكس الزحام.',
   askTitle: 'اسأل رجل أمن أو مرشدًا',
   askMessage: 'أرِه رقم الباب الظاهر في الأعلى.',

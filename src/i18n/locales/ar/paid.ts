@@ -92,7 +92,7 @@ export const paid: Translation<typeof english, 'ar'> = {
     on: 'مفعّل',
     off: 'متوقف',
     passed: 'مضى موعده',
-    deleteTitle: 'هل تحذف هذا التذكير؟',
+    deleteTitle: 'هل تريد حذف هذا التذكير؟',
     exactAlarmsOff:
       'قد تتأخر التذكيرات ساعة على هذا الهاتف ما لم تسمح بـ«المنبهات والتذكيرات».',
     allowExactAlarms: 'اسمح بالتذكير في موعده',

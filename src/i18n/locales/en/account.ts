@@ -4,7 +4,7 @@ export const account = {
   delete: 'Delete account',
   deleteTitle: 'Delete your account?',
   deleteMessage:
-    'Your posts, photos and alerts are deleted from our server. Your saved gates, reminders and Lost Card are deleted from this phone too. Your purchase stays. This cannot be undone.',
+    'Your posts, photos and alerts are deleted from our server. Your saved gates, reminders and Lost Card are deleted from this phone too. If you bought Pro, you keep it. This cannot be undone.',
   deleteConfirm: 'Delete everything',
   deletion: {
     deleted: 'Your account and its data have been deleted.',

@@ -68,7 +68,7 @@ export const gates = {
   deleteMessage: 'Its notes, photo and reminders are deleted with it.',
   detailsTitle: 'Gate details',
   detailsPrivacy:
-    'These notes are optional. They save by themselves and never leave this phone.',
+    'These notes are optional. They are saved as you go, and never leave this phone.',
   floorLabel: 'Floor',
   floor: {
     basement: 'Basement',
@@ -78,7 +78,7 @@ export const gates = {
     roof: 'Roof',
   },
   shoeRackLabel: 'Shoe rack number',
-  shoeRackValue: 'Shoe rack {{shoeRack}}',
+  shoeRackValue: 'Shoe rack\u00a0{{shoeRack}}',
   shoeRackTooLong: 'Too long to save. Use {{limit}} characters or fewer.',
   photoLabel: 'Private photo',
   photoDescription: 'Your photo of this gate',

@@ -20,6 +20,10 @@ export const guidance = {
   total: 'First to {{name}} · {{distance}} in total',
   madinahGap: 'The way between gates 35 and 37 may be closed',
   arrived: 'You are at your gate',
+  unsavedGate: {
+    lookForSign: 'The gate is close. Look for {{number}}',
+    arrived: 'You are at gate {{number}}',
+  },
   checkSign: 'Check that the sign says {{number}}',
   followSigns:
     'Gate {{number}} is not on our map. Follow the signs from {{mappedNumber}}',

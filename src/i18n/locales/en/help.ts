@@ -9,7 +9,7 @@ export const help = {
   signTitle: 'Read the nearest gate sign',
   signMessage:
     'Tell your group its number, or enter it under “I am at…” to see the way back.',
-  emergencyTitle: 'Ill, hurt or in danger?',
+  emergencyTitle: 'Sick, hurt or in danger?',
   emergencyMessage: '{{number}} is the emergency number in Makkah and Madinah.',
   call: 'Call {{number}}',
 } as const;

@@ -132,7 +132,7 @@ export const items = {
   },
   myPosts: {
     title: 'My posts',
-    kind: {found: 'You found', lost: 'You lost'},
+    kind: {found: 'Found item', lost: 'Lost item'},
     emptyTitle: 'No posts yet',
     emptyMessage: 'What you report as found or lost appears here.',
     queuedMessage:
@@ -187,7 +187,7 @@ export const items = {
     doorwayNotInMosque:
       'The server does not know this gate. Choose another close by.',
     entitlementRequired:
-      'Lost item alerts are a paid feature. Restore your purchase in Settings, then try again.',
+      'Lost item alerts are part of Pro. Restore your purchase in Settings, then try again.',
     receiptUnverifiable:
       'Your purchase could not be verified. Restore it in Settings, then try again.',
     purchasePending:

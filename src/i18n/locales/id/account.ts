@@ -7,7 +7,7 @@ export const account: Translation<typeof english, 'id'> = {
   delete: 'Hapus akun',
   deleteTitle: 'Hapus akun Anda?',
   deleteMessage:
-    'Kiriman, foto, dan notifikasi Anda dihapus dari server kami. Pintu tersimpan, pengingat, dan Kartu Tersesat juga dihapus dari ponsel ini. Pembelian Anda tetap berlaku. Ini tidak dapat dibatalkan.',
+    'Kiriman, foto, dan notifikasi Anda dihapus dari server kami. Pintu tersimpan, pengingat, dan Kartu Tersesat juga dihapus dari ponsel ini. Pro yang sudah dibeli tetap berlaku. Ini tidak dapat dibatalkan.',
   deleteConfirm: 'Hapus semuanya',
   deletion: {
     deleted: 'Akun dan data Anda sudah dihapus.',

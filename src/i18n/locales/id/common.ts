@@ -5,7 +5,7 @@ export const common: Translation<typeof english, 'id'> = {
   appName: 'Cari Pintu',
   shortAppName: 'Cari Pintu',
   tabs: {
-    Home: 'Kembali',
+    Home: 'Arah',
     FoundFeed: 'Temuan',
     Calendar: 'Kalender',
     Settings: 'Setelan',

@@ -21,9 +21,9 @@ export const gates: Translation<typeof english, 'id'> = {
     'Simpan pintu tempat Anda masuk. Kami memandu Anda kembali tanpa internet.',
   savedGateUnreadable:
     'Pintu tersimpan Anda tidak terbaca. Silakan simpan lagi.',
-  scanAction: 'Pindai',
-  pickAction: 'Pilih',
-  saveGate: 'Simpan',
+  scanAction: 'Pindai papan',
+  pickAction: 'Pilih pintu',
+  saveGate: 'Pintu baru',
   saveNumber: 'Simpan pintu {{number}}',
   pickFromList: 'Pilih dari daftar',
   pickTitle: 'Pilih pintu Anda',
@@ -35,7 +35,7 @@ export const gates: Translation<typeof english, 'id'> = {
   locationAdvice: {
     granted: 'Mencari GPS. Sinyal terbaik di tempat terbuka.',
     requestable:
-      'Lokasi dipakai untuk mencari pintu terdekat dan tidak keluar dari ponsel.',
+      'Lokasi hanya dipakai di ponsel ini, untuk mencari pintu terdekat.',
     blocked: 'Izinkan lokasi untuk aplikasi ini di setelan ponsel.',
     approximate: 'Pintu saling berdekatan. Aktifkan lokasi akurat di setelan.',
     unavailable: 'Tidak ada sinyal GPS. Pastikan lokasi ponsel aktif.',
@@ -79,7 +79,7 @@ export const gates: Translation<typeof english, 'id'> = {
     roof: 'Atap',
   },
   shoeRackLabel: 'Nomor rak sandal',
-  shoeRackValue: 'Rak sandal {{shoeRack}}',
+  shoeRackValue: 'Rak sandal\u00a0{{shoeRack}}',
   shoeRackTooLong: 'Terlalu panjang. Maksimal {{limit}} karakter.',
   photoLabel: 'Foto pribadi',
   photoDescription: 'Foto pintu yang Anda ambil',

@@ -44,7 +44,7 @@ export const items: Translation<typeof english, 'id'> = {
   feed: {
     title: 'Temuan',
     reportFound: 'Laporkan temuan',
-    reportLost: 'Saya kehilangan',
+    reportLost: 'Barang saya hilang',
     anyGate: 'Semua pintu',
     anyCategory: 'Semua jenis',
     emptyTitle: 'Belum ada temuan di sini',
@@ -79,8 +79,8 @@ export const items: Translation<typeof english, 'id'> = {
     report: 'Adukan kiriman',
     reportTitle: 'Apa masalah kiriman ini?',
     reason: {
-      showsPerson: 'Menampilkan orang',
-      personalData: 'Menampilkan data pribadi',
+      showsPerson: 'Ada orang di foto',
+      personalData: 'Ada data pribadi',
       offensive: 'Tidak pantas',
       spam: 'Palsu atau iklan',
       other: 'Alasan lain',
@@ -97,7 +97,7 @@ export const items: Translation<typeof english, 'id'> = {
   },
   form: {
     foundTitle: 'Laporkan temuan',
-    lostTitle: 'Lapor kehilangan',
+    lostTitle: 'Laporkan kehilangan',
     editTitle: 'Ubah kiriman',
     submit: 'Kirim',
     guardAdvice: 'Jangan bawa barangnya. Titipkan kepada penjaga pintu.',
@@ -191,7 +191,7 @@ export const items: Translation<typeof english, 'id'> = {
     doorwayNotInMosque:
       'Server tidak mengenal pintu ini. Pilih pintu lain di dekatnya.',
     entitlementRequired:
-      'Notifikasi barang hilang adalah fitur berbayar. Pulihkan pembelian di Setelan, lalu coba lagi.',
+      'Notifikasi barang hilang tersedia di Pro. Pulihkan pembelian di Setelan, lalu coba lagi.',
     receiptUnverifiable:
       'Pembelian tidak dapat diverifikasi. Pulihkan di Setelan, lalu coba lagi.',
     purchasePending:
@@ -200,7 +200,7 @@ export const items: Translation<typeof english, 'id'> = {
       'Terlalu banyak barang yang sedang dicari. Selesaikan atau hapus satu, lalu coba lagi.',
     accountBanned: 'Akun ini tidak dapat mengirim lagi.',
     itemRemoved:
-      'Kiriman ini kedaluwarsa atau sudah diturunkan, jadi tidak dapat diubah.',
+      'Kiriman ini kedaluwarsa atau sudah dihapus, jadi tidak dapat diubah.',
     notFound: 'Kiriman ini tidak ada lagi di server. Anda dapat menghapusnya.',
     unknown: 'Server tidak menerimanya. Periksa isinya atau perbarui aplikasi.',
   },

@@ -89,7 +89,7 @@ export const paid: Translation<typeof english, 'id'> = {
     inTwoHours: '2 jam lagi',
     timeMissing: 'Pilih waktu pengingat.',
     timeInPast: 'Waktu itu sudah lewat. Pilih yang akan datang.',
-    label: 'Label',
+    label: 'Judul',
     labelHint: 'Opsional. Contoh: Kumpul rombongan setelah Isya',
     gate: 'Pintu',
     defaultLabel: 'Saatnya menuju pintu Anda',

@@ -7,7 +7,7 @@ export const account: Translation<typeof english, 'tr'> = {
   delete: 'Hesabı sil',
   deleteTitle: 'Hesabınız silinsin mi?',
   deleteMessage:
-    'İlanlarınız, fotoğraflarınız ve bildirimleriniz sunucudan silinir. Kayıtlı kapılar, hatırlatıcılar ve Kayıp Kartı da bu telefondan silinir. Satın alımınız geçerli kalır. Bu işlem geri alınamaz.',
+    'İlanlarınız, fotoğraflarınız ve bildirimleriniz sunucudan silinir. Kayıtlı kapılar, hatırlatıcılar ve Kayıp Kartı da bu telefondan silinir. Pro’yu aldıysanız sizde kalır. Bu işlem geri alınamaz.',
   deleteConfirm: 'Her şeyi sil',
   deletion: {
     deleted: 'Hesabınız ve verileri silindi.',

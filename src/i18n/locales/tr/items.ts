@@ -57,7 +57,7 @@ export const items: Translation<typeof english, 'tr'> = {
     lastUpdated: 'Son güncelleme: {{time}}',
     failedTitle: 'Sunucuyla bağlantı yok',
     failedMessage: 'İnterneti kontrol edip tekrar deneyin.',
-    retryHint: 'Bağlantı yok. Yenilemek için dokunun.',
+    retryHint: 'Liste eski. Yenilemek için dokunun.',
     loadMore: 'Devamını yükle',
   },
   item: {
@@ -86,7 +86,7 @@ export const items: Translation<typeof english, 'tr'> = {
     reported:
       'Teşekkürler. İlanı inceleyeceğiz; size bir daha gösterilmeyecek.',
     block: 'İlan vereni engelle',
-    blockTitle: 'Bu kişiyi engelle',
+    blockTitle: 'Bu kişi engellensin mi?',
     blockMessage:
       'Kaybettiğiniz eşyayla eşleşse bile ilanlarını bir daha görmezsiniz. Bu işlem geri alınamaz.',
     blockConfirm: 'Engelle',
@@ -164,7 +164,7 @@ export const items: Translation<typeof english, 'tr'> = {
   },
   errors: {
     photoRequired: 'Eşyanın fotoğrafını ekleyin.',
-    photoChecking: 'Fotoğraf denetleniyor…',
+    photoChecking: 'Fotoğraf kontrol ediliyor…',
     photoShowsFace: 'Fotoğrafta yalnızca eşya olmalı',
     photoCheckFailed:
       'Fotoğraf kontrol edilemedi, bu yüzden gönderilemez. Tekrar deneyin veya başka fotoğraf kullanın.',
@@ -191,7 +191,7 @@ export const items: Translation<typeof english, 'tr'> = {
     doorwayNotInMosque:
       'Sunucu bu kapıyı tanımıyor. Yakındaki başka bir kapıyı seçin.',
     entitlementRequired:
-      'Kayıp eşya bildirimleri ücretli bir özelliktir. Ayarlar’dan satın alımı geri yükleyip tekrar deneyin.',
+      'Kayıp eşya bildirimleri Pro’ya dâhildir. Ayarlar’dan satın alımı geri yükleyip tekrar deneyin.',
     receiptUnverifiable:
       'Satın alım doğrulanamadı. Ayarlar’dan geri yükleyip tekrar deneyin.',
     purchasePending: 'Mağaza ödemenizi henüz tamamlamadı. Daha sonra deneyin.',

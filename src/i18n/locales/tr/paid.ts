@@ -26,7 +26,7 @@ export const paid: Translation<typeof english, 'tr'> = {
       message: 'Dilediğinizde aralarında geçin.',
     },
     reminders: {
-      title: 'Hatırlatıcı',
+      title: 'Hatırlatıcılar',
       message: 'Kapıya dönme vaktini kaçırmayın.',
     },
     lostCard: {
@@ -72,7 +72,7 @@ export const paid: Translation<typeof english, 'tr'> = {
     },
   },
   reminders: {
-    title: 'Hatırlatıcı',
+    title: 'Hatırlatıcılar',
     emptyTitle: 'Henüz hatırlatıcı yok',
     emptyMessage:
       'Kafilenizle bir kapıda mı buluşacaksınız? Saati seçin, telefonunuz internetsiz hatırlatsın.',

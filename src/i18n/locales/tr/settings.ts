@@ -10,7 +10,7 @@ export const settings: Translation<typeof english, 'tr'> = {
     title: 'Bu uygulamanın bilmedikleri',
     unmappedTitle: 'Haritada olmayan kapılar',
     unmappedMessage:
-      'Yerinde doğrulamadığımız bir gönüllü haritasından {{gateNumberCount}} kapı numarası biliyoruz. Mescitlerde daha fazlası var. Her numarayı yine de kaydedebilirsiniz.',
+      'Yerinde kontrol etmediğimiz bir gönüllü haritasından {{gateNumberCount}} kapı numarası biliyoruz. Mescitlerde daha fazlası var. Yine de her numara kaydedilebilir.',
     closuresTitle: 'Kapalı yollar',
     closuresMessage:
       'Kapılar ve yollar kalabalık, namaz ve inşaat nedeniyle kapanır. Her zaman görevlilere uyun.',

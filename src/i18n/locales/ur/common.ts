@@ -14,7 +14,7 @@ export const common: Translation<typeof english, 'ur'> = {
   back: 'واپس',
   cancel: 'منسوخ کریں',
   close: 'بند کریں',
-  closeDialog: 'ڈائیلاگ بند کریں',
+  closeDialog: 'پیغام بند کریں',
   confirm: 'تصدیق کریں',
   delete: 'حذف کریں',
   edit: 'ترمیم کریں',

@@ -13,7 +13,7 @@ export const gates: Translation<typeof english, 'ur'> = {
   properName: '{{nameAr}}',
   numberedName_one: 'گیٹ {{numbers}}',
   numberedName_other: 'گیٹ {{numbers}}',
-  womenEntrance: 'خواتین کا داخلہ',
+  womenEntrance: 'خواتین کا گیٹ',
   wheelchairAccess: 'وہیل چیئر کا راستہ',
   yourGate: 'آپ کا گیٹ',
   dialTitle: 'گیٹ کا راستہ',
@@ -37,7 +37,7 @@ export const gates: Translation<typeof english, 'ur'> = {
     granted: 'جی پی ایس کی تلاش جاری ہے۔ یہ کھلی جگہ پر بہتر چلتا ہے۔',
     requestable: 'لوکیشن سے قریبی گیٹ ملتے ہیں۔ یہ فون سے باہر نہیں جاتی۔',
     blocked: 'فون کی ترتیبات میں اس ایپ کو لوکیشن کی اجازت دیں۔',
-    approximate: 'گیٹ قریب قریب ہیں۔ ترتیبات میں درست لوکیشن آن کریں۔',
+    approximate: 'فون کی ترتیبات میں درست لوکیشن آن کریں۔',
     unavailable: 'جی پی ایس سگنل نہیں۔ دیکھ لیں کہ فون کی لوکیشن آن ہے۔',
   },
   notOnMap: 'ہمارے نقشے پر نہیں',
@@ -80,13 +80,13 @@ export const gates: Translation<typeof english, 'ur'> = {
   },
   shoeRackLabel: 'جوتوں کے ریک کا نمبر',
   // Without the isolates, "12-3" is displayed as "3-12".
-  shoeRackValue: 'جوتوں کا ریک \u2068{{shoeRack}}\u2069',
+  shoeRackValue: 'جوتوں کا ریک\u00a0\u2068{{shoeRack}}\u2069',
   shoeRackTooLong: 'یہ بہت لمبا ہے۔ زیادہ سے زیادہ {{limit}} حروف لکھیں۔',
   photoLabel: 'ذاتی تصویر',
   photoDescription: 'اس گیٹ کی آپ کی لی ہوئی تصویر',
   removePhoto: 'تصویر ہٹائیں',
   scan: {
-    title: 'گیٹ کا بورڈ اسکین کریں',
+    title: 'بورڈ اسکین کریں',
     hint: 'کیمرا گیٹ کے نمبر کی طرف کریں۔',
     read: 'بورڈ پڑھیں',
     reading: 'پڑھا جا رہا ہے…',
@@ -97,7 +97,7 @@ export const gates: Translation<typeof english, 'ur'> = {
       'قریب جائیں تاکہ صرف ایک گیٹ کا نمبر نظر آئے، یا فہرست سے چنیں۔',
     failedTitle: 'بورڈ نہیں پڑھا جا سکا',
     failedMessage:
-      'کیمرے یا ٹیکسٹ ریڈر نے کام نہیں کیا۔ دوبارہ اسکین کریں یا فہرست سے چنیں۔',
+      'کیمرا نہیں چلا یا تحریر نہیں پڑھی گئی۔ دوبارہ اسکین کریں یا فہرست سے چنیں۔',
     mosqueTitle: 'آپ کس مسجد میں ہیں؟',
     mosqueMessage: 'دونوں مساجد میں کئی گیٹوں کے نمبر ایک جیسے ہیں۔',
     unmappedCanSave:

@@ -2,7 +2,7 @@ import type {Translation} from '../../translation';
 import type {guidance as english} from '../en/guidance';
 
 export const guidance: Translation<typeof english, 'ur'> = {
-  accuracy: 'درستگی {{distance}}',
+  accuracy: 'درستی {{distance}}',
   approximate: 'اندازاً ({{distance}})',
   fromGate: '{{name}} سے',
   gatesAlong_one: '{{count}} گیٹ آگے',
@@ -13,9 +13,9 @@ export const guidance: Translation<typeof english, 'ur'> = {
     right: 'مسجد کو دائیں طرف رکھ کر چلیں',
     left: 'مسجد کو بائیں طرف رکھ کر چلیں',
   },
-  leaveTawaf: 'فارغ ہو کر ہجوم کے ساتھ چلتے رہیں اور آہستہ آہستہ باہر نکلیں',
+  leaveTawaf: 'فارغ ہو کر ہجوم کے ساتھ چلتے چلتے کنارے پر آئیں',
   onceOutside: 'باہر نکلنے کے بعد',
-  lookForSign: 'آپ کا گیٹ قریب ہے۔ نمبر {{number}} دیکھیں',
+  lookForSign: 'آپ کا گیٹ قریب ہے۔ نمبر {{number}} تلاش کریں',
   goToStart:
     '{{name}} سے شروع کریں، جو آپ سے {{distance}} {{direction}} میں ہے',
   walkStraight: '{{direction}} کی طرف {{name}} تک چلیں',
@@ -24,6 +24,10 @@ export const guidance: Translation<typeof english, 'ur'> = {
   total: 'پہلے {{name}} تک · کل {{distance}}',
   madinahGap: 'گیٹ 35 اور 37 کے درمیان راستہ بند ہو سکتا ہے',
   arrived: 'آپ اپنے گیٹ پر ہیں',
+  unsavedGate: {
+    lookForSign: 'گیٹ قریب ہے۔ نمبر {{number}} تلاش کریں',
+    arrived: 'آپ گیٹ {{number}} پر ہیں',
+  },
   checkSign: 'دیکھ لیں کہ بورڈ پر {{number}} لکھا ہے',
   followSigns:
     'گیٹ {{number}} ہمارے نقشے پر نہیں۔ گیٹ {{mappedNumber}} سے آگے بورڈ دیکھ کر چلیں',
@@ -35,7 +39,7 @@ export const guidance: Translation<typeof english, 'ur'> = {
   nowAt: 'میں اب {{name}} پر ہوں',
   tapWhenReached: 'گیٹ پر پہنچ کر اس کا نمبر دبائیں',
   manualAge: 'مقام آپ نے {{age}} بتایا',
-  useGps: 'جی پی ایس استعمال کریں',
+  useGps: 'جی پی ایس چلائیں',
   compass: {
     north: 'شمال',
     northEast: 'شمال مشرق',
@@ -47,7 +51,7 @@ export const guidance: Translation<typeof english, 'ur'> = {
     northWest: 'شمال مغرب',
   },
   kaaba: {
-    gate: 'گیٹ {{number}} {{side}} ہے',
+    gate: 'گیٹ {{number}}: {{side}}',
     exit: 'پہلے گیٹ {{number}} سے نکلیں، جو {{side}} ہے',
     atCorner: '{{corner}} کی طرف',
     betweenCorners: '{{first}} اور {{second}} کے درمیان',

@@ -117,7 +117,7 @@ export const paid: Translation<typeof english, 'ur'> = {
     formTitle: 'کارڈ کی تفصیل',
     leaderContact: 'گروپ لیڈر',
     leaderContactHint: 'نام اور فون نمبر، ملک کے کوڈ کے ساتھ۔',
-    willDial: 'کارڈ سے یہ نمبر ملے گا: {{phoneNumbers}}',
+    willDial: 'کارڈ سے اس نمبر پر کال ہو گی: {{phoneNumbers}}',
     noPhoneNumber:
       'کال کے لیے پورا فون نمبر نہیں۔ اسے + اور ملک کے کوڈ سے شروع کریں، اور کسی دوسرے نمبر سے پہلے کوما لگائیں۔',
     call: 'گروپ لیڈر کو {{phoneNumber}} پر کال کریں',

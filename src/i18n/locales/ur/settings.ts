@@ -17,7 +17,7 @@ export const settings: Translation<typeof english, 'ur'> = {
     floorsTitle: 'منزلیں',
     floorsMessage:
       'ہمیں معلوم نہیں ہوتا کہ آپ کس منزل پر ہیں۔ راستے عمارت کے باہر، زمینی سطح کے ہیں۔',
-    gpsTitle: 'چھت کے نیچے GPS',
+    gpsTitle: 'چھت کے نیچے جی پی ایس',
     gpsMessage:
       'اندر آپ کا مقام درست لگتے ہوئے بھی بہت غلط ہو سکتا ہے۔ بورڈ پر بھروسا کریں اور ”میرا مقام…“ استعمال کریں۔',
   },
