@@ -51,6 +51,8 @@ export interface PhoneControls {
   /** Erases the app's data at the next launch. */
   scheduleReinstall(): void;
   getActivity(): PhoneActivity;
+  /** Waits until the screen is stable, and lists its accessibility violations. */
+  auditScreen(): Promise<string[]>;
 }
 
 declare global {

@@ -39,6 +39,7 @@ export function createRemoteControls(page: Page): RemoteControls {
     openLink: bindControl('openLink'),
     scheduleFontScale: bindControl('scheduleFontScale'),
     scheduleReinstall: bindControl('scheduleReinstall'),
+    auditScreen: bindControl('auditScreen'),
     getActivity: bindControl('getActivity'),
   };
 }

@@ -1,5 +1,6 @@
 import {flushSync} from 'react-dom';
 import type {PhoneControls} from '../phoneControls';
+import {auditScreen} from './audit/auditScreen';
 import {scheduleReinstall} from './installation';
 import type {PreviewServices} from './services/createPreviewServices';
 import type {SettingsStore} from './settingsStore';
@@ -35,6 +36,7 @@ export function createPhoneControls(
     openLink: services.links.emitLink,
     scheduleFontScale: fontScale => updateSettings({fontScale}),
     scheduleReinstall,
+    auditScreen,
     getActivity: () => ({
       sharedTexts: services.sharing.getSharedTexts(),
       openedUrls: services.links.getOpenedUrls(),

@@ -22,6 +22,23 @@ body,
   scrollbar-width: none;
 }
 
+/* A phone marks a focused field with its caret alone. */
+input,
+textarea {
+  outline: none;
+}
+
+@media (prefers-reduced-motion) {
+  * {
+    transition: none !important;
+  }
+
+  /* Paper's ripple. */
+  [data-paper-ripple] {
+    display: none;
+  }
+}
+
 /* A tall phone has a camera cut-out and a home indicator. */
 @media (min-height: 800px) {
   :root {
