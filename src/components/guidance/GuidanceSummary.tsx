@@ -11,6 +11,7 @@ import type {PermissionStatus} from '../../types/device';
 import {AppText} from '../AppText';
 import {Dial} from './Dial';
 import {KaabaCompassRow} from './KaabaCompassRow';
+import {RouteLine} from './RouteLine';
 
 interface GuidanceSummaryProps {
   gate: Gate;
@@ -71,11 +72,13 @@ export function GuidanceSummary({
             {t('guidance.onceOutside')}
           </AppText>
         )}
-        <AppText
-          variant={state === 'enRoute' ? 'captionStrong' : 'subtitle'}
-          isCentered>
-          {headline}
-        </AppText>
+        {state === 'enRoute' ? (
+          <RouteLine text={headline} />
+        ) : (
+          <AppText variant="subtitle" isCentered>
+            {headline}
+          </AppText>
+        )}
         {!isNearKaaba && (
           <AppText color="textSecondary" isCentered>
             {instruction}

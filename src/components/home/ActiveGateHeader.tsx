@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useIsPro} from '../../hooks/useIsPro';
 import {useSavedGates} from '../../hooks/useSavedGates';
 import {formatGateLabel, formatSavedGateCaption} from '../../i18n/formatGate';
@@ -11,6 +11,9 @@ import {GateSummary} from '../gates/GateSummary';
 import {Icon} from '../Icon';
 import {IconButton} from '../IconButton';
 import {Touchable} from '../Touchable';
+
+/** On a narrower screen, two icons leave the gate's name one word a line. */
+const MIN_TWO_ICON_WIDTH_DP = 360;
 
 interface ActiveGateHeaderProps {
   savedGate: SavedGate;
@@ -24,6 +27,8 @@ export function ActiveGateHeader({
   const isPro = useIsPro();
   // A user who has lost the entitlement can still reach every saved gate.
   const canSwitch = useSavedGates().length > 1 || isPro;
+  const {width} = useWindowDimensions();
+  const hasChevron = !canSwitch || width >= MIN_TWO_ICON_WIDTH_DP;
   const caption = formatSavedGateCaption(t, savedGate);
 
   return (
@@ -35,7 +40,9 @@ export function ActiveGateHeader({
         }
         style={[styles.row, styles.summary]}>
         <GateSummary gate={savedGate} caption={caption} />
-        <Icon name="chevronForward" size={20} color="textSecondary" />
+        {hasChevron && (
+          <Icon name="chevronForward" size={20} color="textSecondary" />
+        )}
       </Touchable>
       {canSwitch && (
         <View style={styles.switcher}>

@@ -4,7 +4,8 @@ import {listAncestors, listTextNodes} from './screenContent';
 const MIN_CONTRAST_RATIO = 7;
 const MIN_FONT_SIZE_PX = 14;
 const TOLERANCE_PX = 1;
-const WORD_PATTERN = /[\p{L}\p{M}]+|\d+/gu;
+/** A line may break at a hyphen, unless that reverses the word's meaning. */
+const WORD_PATTERN = /counter-clockwise|[\p{L}\p{M}]+|\d+/gu;
 const UNTRANSLATED_PATTERN = /\{\{|^[a-z]+(\.\w+)+$|\b(undefined|NaN)\b/;
 
 function measureFontSizePx(element: Element): number {

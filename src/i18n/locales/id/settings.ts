@@ -7,7 +7,7 @@ export const settings: Translation<typeof english, 'id'> = {
     'Aplikasi dimulai ulang saat arah tulisan berubah. Pintu Anda tetap tersimpan.',
   datasetVersion: 'Data pintu {{version}}, lisensi ODbL',
   limits: {
-    title: 'Yang tidak diketahui aplikasi ini',
+    title: 'Batasan aplikasi',
     unmappedTitle: 'Pintu yang belum dipetakan',
     unmappedMessage:
       'Kami mengenal {{gateNumberCount}} nomor pintu dari peta relawan yang belum kami periksa di lokasi. Pintunya lebih banyak dari itu. Nomor apa pun tetap bisa disimpan.',
