@@ -51,6 +51,8 @@ export interface PhoneControls {
   /** Erases the app's data at the next launch. */
   scheduleReinstall(): void;
   getActivity(): PhoneActivity;
+  /** Resolves once no text moves or fades, and every image has loaded. */
+  waitForStableScreen(): Promise<void>;
   /** Waits until the screen is stable, and lists its accessibility violations. */
   auditScreen(): Promise<string[]>;
 }

@@ -39,6 +39,7 @@ export function createRemoteControls(page: Page): RemoteControls {
     openLink: bindControl('openLink'),
     scheduleFontScale: bindControl('scheduleFontScale'),
     scheduleReinstall: bindControl('scheduleReinstall'),
+    waitForStableScreen: bindControl('waitForStableScreen'),
     auditScreen: bindControl('auditScreen'),
     getActivity: bindControl('getActivity'),
   };

@@ -83,8 +83,10 @@ export async function openTour({
     },
     pressTab: name =>
       page.getByRole('tab').nth(TAB_NAMES.indexOf(name)).click(),
-    fillField: (label, text) =>
-      page.getByRole('textbox', {name: createPattern(label)}).fill(text),
+    async fillField(label, text) {
+      await phone.waitForStableScreen();
+      await page.getByRole('textbox', {name: createPattern(label)}).fill(text);
+    },
     async recordStop(name, expectedText) {
       await waitForText(expectedText);
       // A phone has no hover state.

@@ -63,10 +63,12 @@ export function refuseRequests(
   status: number,
   code: string,
 ) {
-  return phone.page.route(url, route =>
-    route.fulfill({
+  return phone.page.route(url, async route => {
+    // In a browser, FlashList throws if it loses a row that is being measured.
+    await phone.waitForStableScreen();
+    await route.fulfill({
       status,
       json: {error: {code, message: 'Simulated refusal'}},
-    }),
-  );
+    });
+  });
 }

@@ -1,6 +1,7 @@
 import {flushSync} from 'react-dom';
 import type {PhoneControls} from '../phoneControls';
 import {auditScreen} from './audit/auditScreen';
+import {waitForStableScreen} from './audit/waitForStableScreen';
 import {scheduleReinstall} from './installation';
 import type {PreviewServices} from './services/createPreviewServices';
 import type {SettingsStore} from './settingsStore';
@@ -36,6 +37,7 @@ export function createPhoneControls(
     openLink: services.links.emitLink,
     scheduleFontScale: fontScale => updateSettings({fontScale}),
     scheduleReinstall,
+    waitForStableScreen,
     auditScreen,
     getActivity: () => ({
       sharedTexts: services.sharing.getSharedTexts(),
