@@ -93,6 +93,19 @@ describe('Pick Gate', () => {
     ).toBeVisible();
   });
 
+  it('ignores a late layout event from a row that the search removed', async () => {
+    await openPickGate();
+    const {onLayout} = screen.root.find(
+      ({type, props}) => type === 'View' && props.index === 5,
+    ).props;
+
+    await enterText(SEARCH_LABEL, '79');
+
+    expect(() =>
+      onLayout({nativeEvent: {layout: {width: 358, height: 80}}}),
+    ).not.toThrow();
+  });
+
   it('says when nothing matches', async () => {
     await openPickGate();
 

@@ -47,7 +47,7 @@ it('has the iOS usage texts that the device libraries require', () => {
   ]);
 });
 
-// Outside CI, patch-package does not fail the installation on a stale patch.
+// patch-package only warns when a patch applies to another version.
 it.each(readdirSync(path.join(ROOT_DIRECTORY, 'patches')))(
   'installs the version that %s was written for',
   fileName => {
