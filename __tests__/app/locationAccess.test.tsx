@@ -19,7 +19,7 @@ describe('location permission', () => {
   it('starts guidance once the user allows it', async () => {
     const services = await renderGuidance('mk-79', {location: 'requestable'});
 
-    await pressControl('Allow location');
+    await pressControl('Use my location');
     await emitFix(services, GATE_3);
 
     expect(screen.getByText(/gates along/)).toBeVisible();

@@ -156,7 +156,7 @@ describe('reminder delivery', () => {
     await openReminders(services);
     await services.notifications.replaceSchedule([]);
 
-    await pressControl('Allow notifications');
+    await pressControl('Set up notifications');
 
     expect(getSchedule(services)).toHaveLength(1);
   });

@@ -30,7 +30,6 @@ import LanguageIcon from 'lucide-static/icons/languages.svg';
 import ListIcon from 'lucide-static/icons/list.svg';
 import LocateIcon from 'lucide-static/icons/locate-fixed.svg';
 import LocateOffIcon from 'lucide-static/icons/locate-off.svg';
-import LockIcon from 'lucide-static/icons/lock.svg';
 import LostCardIcon from 'lucide-static/icons/id-card.svg';
 import MapIcon from 'lucide-static/icons/map.svg';
 import OfflineIcon from 'lucide-static/icons/wifi-off.svg';
@@ -49,7 +48,6 @@ import StarIcon from 'lucide-static/icons/star.svg';
 import SwitchIcon from 'lucide-static/icons/arrow-left-right.svg';
 import TrashIcon from 'lucide-static/icons/trash-2.svg';
 import WalletIcon from 'lucide-static/icons/wallet.svg';
-import WheelchairIcon from 'lucide-static/icons/accessibility.svg';
 
 export const ICONS = {
   add: AddIcon,
@@ -84,7 +82,6 @@ export const ICONS = {
   list: ListIcon,
   locate: LocateIcon,
   locateOff: LocateOffIcon,
-  lock: LockIcon,
   lostCard: LostCardIcon,
   map: MapIcon,
   offline: OfflineIcon,
@@ -103,7 +100,6 @@ export const ICONS = {
   switch: SwitchIcon,
   trash: TrashIcon,
   wallet: WalletIcon,
-  wheelchair: WheelchairIcon,
 };
 
 export type IconName = keyof typeof ICONS;

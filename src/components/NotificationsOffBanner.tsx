@@ -34,7 +34,7 @@ export function NotificationsOffBanner({
         variant="secondary"
         label={t(
           canRequest
-            ? 'paid.reminders.allowNotifications'
+            ? 'paid.reminders.requestNotifications'
             : 'common.openSettings',
         )}
         onPress={canRequest ? requestPermission : openSettings}

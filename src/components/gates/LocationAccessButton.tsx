@@ -21,7 +21,7 @@ export function LocationAccessButton({
         <AppButton
           variant="secondary"
           icon="locate"
-          label={t('gates.allowLocation')}
+          label={t('gates.requestLocation')}
           onPress={positionState.requestPermission}
         />
       );

@@ -35,7 +35,7 @@ export const gates: Translation<typeof english, 'ar'> = {
   noResultsTitle: 'لم نجد هذا الباب',
   noResultsMessage: 'تأكد من المسجد، أو اكتب الرقم الذي على اللافتة فقط.',
   positionUnknown: 'موقعك غير معروف',
-  allowLocation: 'اسمح بتحديد الموقع',
+  requestLocation: 'استخدم موقعي',
   locationAdvice: {
     granted: 'نبحث عن إشارة GPS، وهي أقوى في مكان مكشوف.',
     requestable: 'نحتاج موقعك لنعرف أقرب الأبواب، ويبقى في هاتفك.',

@@ -100,7 +100,7 @@ export const paid: Translation<typeof english, 'ar'> = {
       'قد تؤخر بعض الهواتف التذكيرات لتوفير البطارية، فاجعل الموعد مبكرًا.',
     notificationsOff: 'الإشعارات متوقفة',
     notificationsOffMessage: 'لن تظهر التذكيرات حتى تسمح بالإشعارات.',
-    allowNotifications: 'اسمح بالإشعارات',
+    requestNotifications: 'إعداد الإشعارات',
     scheduleFailed: 'تذكيراتك محفوظة، لكن الهاتف لم يضبط مواعيدها.',
   },
   lostCard: {

@@ -29,7 +29,7 @@ export const gates = {
   noResultsTitle: 'No gate found',
   noResultsMessage: 'Check the mosque, or type only the number on the sign.',
   positionUnknown: 'Position unknown',
-  allowLocation: 'Allow location',
+  requestLocation: 'Use my location',
   locationAdvice: {
     granted: 'Looking for GPS. It works best under open sky.',
     requestable:

@@ -102,7 +102,7 @@ export const paid = {
     notificationsOff: 'Notifications off',
     notificationsOffMessage:
       'Reminders will not appear until you allow notifications.',
-    allowNotifications: 'Allow notifications',
+    requestNotifications: 'Set up notifications',
     scheduleFailed:
       'Your reminders are saved, but this phone did not schedule them.',
   },

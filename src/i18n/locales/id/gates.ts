@@ -31,7 +31,7 @@ export const gates: Translation<typeof english, 'id'> = {
   noResultsTitle: 'Pintu tidak ditemukan',
   noResultsMessage: 'Periksa masjidnya, atau ketik nomor pada papan saja.',
   positionUnknown: 'Posisi tidak diketahui',
-  allowLocation: 'Izinkan lokasi',
+  requestLocation: 'Gunakan lokasi saya',
   locationAdvice: {
     granted: 'Mencari GPS. Sinyal terbaik di tempat terbuka.',
     requestable:

@@ -106,7 +106,7 @@ export const paid: Translation<typeof english, 'id'> = {
     notificationsOff: 'Notifikasi mati',
     notificationsOffMessage:
       'Pengingat tidak muncul sebelum notifikasi diizinkan.',
-    allowNotifications: 'Izinkan notifikasi',
+    requestNotifications: 'Atur notifikasi',
     scheduleFailed:
       'Pengingat tersimpan, tetapi ponsel ini gagal menjadwalkannya.',
   },

@@ -32,7 +32,7 @@ export const gates: Translation<typeof english, 'tr'> = {
   noResultsMessage:
     'Mescidi kontrol edin veya yalnızca tabeladaki numarayı yazın.',
   positionUnknown: 'Konum bilinmiyor',
-  allowLocation: 'Konuma izin ver',
+  requestLocation: 'Konumumu kullan',
   locationAdvice: {
     granted: 'GPS aranıyor. Açık havada daha iyi çalışır.',
     requestable: 'Konum, yakındaki kapıları bulur ve bu telefondan çıkmaz.',

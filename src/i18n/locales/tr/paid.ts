@@ -105,7 +105,7 @@ export const paid: Translation<typeof english, 'tr'> = {
       'Bazı telefonlar pil tasarrufu için hatırlatmayı geciktirir. Pay bırakın.',
     notificationsOff: 'Bildirimler kapalı',
     notificationsOffMessage: 'Bildirim izni olmadan hatırlatma gelmez.',
-    allowNotifications: 'Bildirimlere izin ver',
+    requestNotifications: 'Bildirimleri ayarla',
     scheduleFailed: 'Hatırlatıcılar kayıtlı, ancak telefon bunları kuramadı.',
   },
   lostCard: {

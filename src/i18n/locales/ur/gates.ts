@@ -32,7 +32,7 @@ export const gates: Translation<typeof english, 'ur'> = {
   noResultsTitle: 'کوئی گیٹ نہیں ملا',
   noResultsMessage: 'دیکھ لیں کہ مسجد درست ہے، یا صرف بورڈ پر لکھا نمبر لکھیں۔',
   positionUnknown: 'مقام معلوم نہیں',
-  allowLocation: 'لوکیشن کی اجازت دیں',
+  requestLocation: 'میری لوکیشن استعمال کریں',
   locationAdvice: {
     granted: 'جی پی ایس کی تلاش جاری ہے۔ یہ کھلی جگہ پر بہتر چلتا ہے۔',
     requestable: 'لوکیشن سے قریبی گیٹ ملتے ہیں۔ یہ فون سے باہر نہیں جاتی۔',

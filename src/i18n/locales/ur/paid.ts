@@ -102,7 +102,7 @@ export const paid: Translation<typeof english, 'ur'> = {
       'کچھ فون بیٹری بچانے کے لیے یاد دہانی دیر سے دیتے ہیں، اس لیے وقت کچھ پہلے کا رکھیں۔',
     notificationsOff: 'اطلاعات بند ہیں',
     notificationsOffMessage: 'اطلاعات کی اجازت کے بغیر یاد دہانی نہیں آئے گی۔',
-    allowNotifications: 'اطلاعات کی اجازت دیں',
+    requestNotifications: 'اطلاعات ترتیب دیں',
     scheduleFailed:
       'یاد دہانیاں محفوظ ہیں، مگر فون نے ان کا وقت مقرر نہیں کیا۔',
   },
