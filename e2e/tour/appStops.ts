@@ -39,7 +39,7 @@ export async function visitCalendar({phone, pressTab, recordStop}: Tour) {
   await phone.setClock(Date.now());
 }
 
-/** Leaves the phone unable to launch the app. */
+/** Ends on Home, with no saved gate. */
 export async function visitFailures(tour: Tour) {
   const {phone, pressControls, pressTab, recordStop} = tour;
 
@@ -58,8 +58,11 @@ export async function visitFailures(tour: Tour) {
   await corruptSavedGates(tour);
   await phone.restart();
   await recordStop('home-unreadable-gate', 'gates.savedGateUnreadable');
+}
 
+/** Leaves the phone unable to launch the app. */
+export async function visitStorageError(tour: Tour) {
   await failStorageReads(tour);
-  await phone.restart();
-  await recordStop('storage-error', 'common.readFailed');
+  await tour.phone.restart();
+  await tour.recordStop('storage-error', 'common.readFailed');
 }

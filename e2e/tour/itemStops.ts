@@ -69,7 +69,9 @@ export async function visitFoundPost(tour: Tour) {
   await phone.page.unrouteAll();
   await pressControls('common.retry');
   await tour.waitForText('items.status.waiting');
-  await pressControls('common.delete');
+  await pressControls('common.edit');
+  await recordStop('found-edit', 'items.form.editTitle');
+  await pressControls('common.back', 'common.delete');
   await recordStop('delete-post-dialog', 'items.myPosts.deleteTitle');
 }
 
@@ -120,4 +122,17 @@ export async function visitFoundItem(tour: Tour) {
   await pressControls(FIRST_CARD);
   await recordStop('item-deleted', 'items.item.goneTitle');
   await pressControls('common.back');
+}
+
+export async function visitLostEdit(tour: Tour) {
+  const {pressControls, recordStop} = tour;
+
+  await pressControls('items.myPosts.title', 'common.edit');
+  await recordStop('lost-edit', 'items.form.editTitle');
+  await pressControls('items.colour.pink', 'common.save');
+  await pressControls(
+    new RegExp(tour.t('items.matches.show', {matchCount: 0})),
+  );
+  await recordStop('matches-empty', 'items.matches.emptyTitle');
+  await pressControls('common.back', 'common.back');
 }

@@ -1,5 +1,6 @@
 import {pickGate} from './gateStops';
 import type {Tour} from './openTour';
+import {fillSavedGates} from './serviceOverrides';
 
 /** Ends on the Lost Card, with Pro unlocked. */
 export async function visitPaywall({phone, pressControls, recordStop}: Tour) {
@@ -8,10 +9,13 @@ export async function visitPaywall({phone, pressControls, recordStop}: Tour) {
   await recordStop('paywall-offline', 'paid.priceUnavailable');
   await pressControls('paid.buy');
   await recordStop('store-dialog', 'paid.problem.storeUnreachable.title');
-  await phone.setStoreOutcome('purchased');
+  await phone.setStoreOutcome('pending');
   await pressControls('common.ok', 'common.retry');
   await recordStop('paywall', 'paid.payOnce');
   await pressControls('paid.buy');
+  await recordStop('pending-dialog', 'paid.problem.pending.title');
+  await pressControls('common.ok');
+  await phone.completePendingPurchase();
   await recordStop('paywall-unlocked', 'paid.unlockedMessage');
   await pressControls('paid.continue');
 }
@@ -55,7 +59,29 @@ export async function visitReminders(tour: Tour) {
   await phone.setPermission('notifications', 'blocked');
   await recordStop('reminders-denied', 'paid.reminders.notificationsOff');
   await phone.setPermission('notifications', 'granted');
+  await phone.setPermission('exactAlarms', 'requestable');
+  await recordStop('reminders-inexact', 'paid.reminders.exactAlarmsOff');
   await pressControls(new RegExp(`^${tour.t('common.delete')}:`));
   await recordStop('delete-reminder-dialog', 'paid.reminders.deleteTitle');
   await pressControls('common.cancel', 'common.back');
+}
+
+export async function visitWithoutGate(tour: Tour) {
+  const {pressControls, pressTab, recordStop} = tour;
+
+  await pressControls('help.title');
+  await recordStop('help-no-gate', 'help.askMessageNoGate');
+  await pressControls('common.back', 'paid.lostCard.tile');
+  await recordStop('lost-card-no-gate', 'paid.lostCard.lineWithoutGate');
+  await pressControls('common.close');
+  await pressTab('Settings');
+  await pressControls('paid.reminders.title');
+  await recordStop('reminders-no-gate', 'paid.reminders.needsGate');
+}
+
+export async function visitGateLimit(tour: Tour) {
+  await fillSavedGates(tour);
+  await tour.phone.restart({link: 'gatefinder://gate/makkah/79'});
+  await tour.pressControls('common.save');
+  await tour.recordStop('gate-limit-dialog', 'gates.chooseReplacementTitle');
 }

@@ -1,4 +1,9 @@
-import {visitCalendar, visitFailures, visitSettings} from './appStops';
+import {
+  visitCalendar,
+  visitFailures,
+  visitSettings,
+  visitStorageError,
+} from './appStops';
 import {visitGateDetails, visitPick, visitScan} from './gateStops';
 import {
   visitGuidance,
@@ -9,14 +14,17 @@ import {
   visitEmptyFeed,
   visitFoundItem,
   visitFoundPost,
+  visitLostEdit,
   visitLostPost,
 } from './itemStops';
 import {openTour, type Tour, type TourOptions} from './openTour';
 import {
+  visitGateLimit,
   visitLostCard,
   visitPaywall,
   visitReminders,
   visitSavedGates,
+  visitWithoutGate,
 } from './paidStops';
 
 async function visitFirstLaunch({phone, language, recordStop}: Tour) {
@@ -51,7 +59,11 @@ const STEPS = [
   visitReminders,
   visitLostPost,
   visitFoundItem,
+  visitLostEdit,
   visitFailures,
+  visitWithoutGate,
+  visitGateLimit,
+  visitStorageError,
 ];
 
 /** Visits every screen and state, and returns the violations that it found. */

@@ -1,3 +1,6 @@
+import {getMosqueDoorways} from '@gate-finder/common/gates';
+import {createGate} from '../../src/model/gate';
+import {MAX_SAVED_GATE_COUNT, type SavedGate} from '../../src/model/savedGates';
 import type {Tour} from './openTour';
 
 // Each override lasts until the next restart. Fixed results for signs and faces
@@ -46,6 +49,25 @@ export function failStorageReads({phone}: Tour) {
       return getItem(key);
     };
   });
+}
+
+export function fillSavedGates({phone}: Tour) {
+  const savedGates = getMosqueDoorways('madinah')
+    .slice(0, MAX_SAVED_GATE_COUNT)
+    .map((doorway, index): SavedGate => ({
+      ...createGate(doorway),
+      id: doorway.id,
+      savedAt: new Date().toISOString(),
+      method: 'pick',
+      active: index === 0,
+      floor: null,
+      shoeRack: '',
+      photoFileName: null,
+    }));
+  return phone.page.evaluate(
+    text => window.phoneServices!.storage.setItem('savedGates', text),
+    JSON.stringify({version: 1, value: savedGates}),
+  );
 }
 
 export function corruptSavedGates({phone}: Tour) {
