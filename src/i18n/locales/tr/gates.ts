@@ -56,7 +56,7 @@ export const gates: Translation<typeof english, 'tr'> = {
   keepBoth: 'Pro ile ikisini de sakla',
   chooseReplacementTitle: 'Hangi kapının yerine geçsin?',
   chooseReplacementMessage:
-    'En fazla {{limit}} kapı saklayabilirsiniz. {{newGate}} ile değiştirmek için birine dokunun.',
+    'En fazla {{limit}} kapı saklanır. {{newGate}} ile değiştirmek için birine dokunun.',
   savedGatesTitle: 'Kayıtlı kapılar',
   savedGatesHint:
     'Yolunu görmek için bir kapıya dokunun. Kayıtlı: {{used}} / {{limit}}.',
