@@ -1,15 +1,16 @@
 import type {Category, Colour} from '@gate-finder/common/api';
 import {getDoorway} from '@gate-finder/common/gates';
 import type {AppContext} from '../../server/src/context';
-import {hasRows} from '../../server/src/database/query';
 import {createFoundItem} from '../../server/src/found/service';
 import {encodePhoto} from '../../server/src/photos/encodePhoto';
 import {savePhoto} from '../../server/src/photos/service';
-import {getExpiryCutoff} from '../../server/src/time';
-import {signInUser} from '../../server/src/users/service';
+import {deleteAccount, signInUser} from '../../server/src/users/service';
 import {drawSamplePhoto} from './drawSamplePhoto';
 
-const SAMPLE_INSTALL_SECRET = 'dev-sample-finder-install-secret';
+const SAMPLE_ACCOUNT = {
+  installSecret: 'dev-sample-finder-install-secret',
+  language: 'ar',
+} as const;
 const POST_INTERVAL_MS = 37 * 60_000;
 
 const ICON_NAMES: Record<Category, string> = {
@@ -73,21 +74,12 @@ async function addSamplePost(
   });
 }
 
-/** Does nothing while the sample posts of an earlier run are still in the feed. */
+/** Replaces the samples of an earlier run, whose photos may be in another checkout. */
 export async function addSamplePosts(context: AppContext): Promise<void> {
   const now = context.clock.now();
-  const user = await signInUser(context, {
-    installSecret: SAMPLE_INSTALL_SECRET,
-    language: 'ar',
-  });
-  const hasSamplePosts = await hasRows(
-    context.pool,
-    'SELECT 1 FROM found_items WHERE owner_id = $1 AND created_at > $2',
-    [user.id, getExpiryCutoff(now)],
-  );
-  if (hasSamplePosts) {
-    return;
-  }
+  const previousUser = await signInUser(context, SAMPLE_ACCOUNT);
+  await deleteAccount(context, previousUser.id);
+  const user = await signInUser(context, SAMPLE_ACCOUNT);
   await Promise.all(
     SAMPLE_POSTS.map((post, index) => {
       const postedAt = new Date(now.getTime() - (index + 1) * POST_INTERVAL_MS);

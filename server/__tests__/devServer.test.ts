@@ -32,6 +32,17 @@ it('adds the sample posts only once', async () => {
   expect(await user.listFound()).toHaveLength(8);
 });
 
+it('serves the sample photos from a second checkout’s directory', async () => {
+  const photoDirectory = `${options.photoDirectory}/second`;
+  const secondServer = await startDevServer({...options, photoDirectory});
+  const [{photoId}] = await user.listFound();
+  const {status} = await fetch(`${secondServer.url}/photos/${photoId}`, {
+    method: 'HEAD',
+  });
+  await secondServer.close();
+  expect(status).toBe(200);
+});
+
 it('creates a database that does not exist', async () => {
   const {databaseUrl, drop} = await createTestDatabase();
   await drop();
