@@ -19,6 +19,8 @@ const appProject = {
 
 module.exports = {
   testTimeout: 60000,
+  // Each worker holds a Chromium or a pool of PostgreSQL connections.
+  maxWorkers: 2,
   projects: [
     logicProject,
     appProject,
