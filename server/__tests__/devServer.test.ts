@@ -33,13 +33,19 @@ it('adds the sample posts only once', async () => {
 });
 
 it('serves the sample photos from a second checkout’s directory', async () => {
-  const photoDirectory = `${options.photoDirectory}/second`;
-  const secondServer = await startDevServer({...options, photoDirectory});
-  const [{photoId}] = await user.listFound();
+  const {databaseUrl, drop} = await createTestDatabase();
+  await (await startDevServer({...options, databaseUrl})).close();
+  const secondServer = await startDevServer({
+    ...options,
+    databaseUrl,
+    photoDirectory: `${options.photoDirectory}/second`,
+  });
+  const [{photoId}] = await (await signIn(secondServer.url)).listFound();
   const {status} = await fetch(`${secondServer.url}/photos/${photoId}`, {
     method: 'HEAD',
   });
   await secondServer.close();
+  await drop();
   expect(status).toBe(200);
 });
 
